@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { timeField, wholeNumberField } from './fields';
+import { idField, timeField, wholeNumberField } from './fields';
 import { LIMITS } from './limits';
 import { alertModeSchema } from './modes';
 import { tagStatusSchema } from './status';
@@ -61,6 +61,6 @@ export const tagHistoryQuerySchema = z.object({
 });
 
 export const historyQuerySchema = z.extend(tagHistoryQuerySchema, {
-  offPeriod: queryParameter(z.string()),
+  offPeriod: queryParameter(idField),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;

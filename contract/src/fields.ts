@@ -63,5 +63,10 @@ export const clientKeyField = (maxLength: number) => {
     );
 };
 
+/** An ID to look up. PostgreSQL cannot even compare a NUL. */
+export const idField = z
+  .string()
+  .check(z.refine(id => !id.includes('\0'), 'Use printable characters'));
+
 /** ISO 8601, in UTC. */
 export const timeField = z.iso.datetime();

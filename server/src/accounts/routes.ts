@@ -1,0 +1,101 @@
+import {
+  passwordChangeSchema,
+  passwordResetSchema,
+  resetRequestSchema,
+  signedInSchema,
+  signInSchema,
+  signUpSchema,
+  userSchema,
+} from '@sensor-alert/contract';
+import type { Context } from '../core/context';
+import type { Routes } from '../core/http/listener';
+import { NO_CONTENT } from '../core/http/validation';
+import { readAccount, toUser } from './accountRows';
+import { countAttempt } from './guards';
+import { changePassword } from './passwordChange';
+import { mailResetLink, resetPassword } from './passwordReset';
+import { signOut } from './sessions';
+import { signIn, signUp } from './signIn';
+
+export function signedOutRoutes(routes: Routes, context: Context) {
+  routes.addHook('onRequest', countAttempt(context));
+  const open = { tags: ['Accounts'], security: [] };
+
+  routes.post(
+    '/auth/register',
+    {
+      schema: {
+        ...open,
+        body: signUpSchema,
+        response: { 201: signedInSchema },
+      },
+    },
+    async ({ body }, reply) =>
+      reply.code(201).send(await signUp(context, body)),
+  );
+
+  routes.post(
+    '/auth/login',
+    {
+      schema: {
+        ...open,
+        body: signInSchema,
+        response: { 200: signedInSchema },
+      },
+    },
+    ({ body }) => signIn(context, body),
+  );
+
+  routes.post(
+    '/auth/forgot',
+    { schema: { ...open, body: resetRequestSchema, response: NO_CONTENT } },
+    ({ body }, reply) => {
+      // Answered first, so that neither the answer nor its time tells who has an account.
+      reply.code(204).send();
+      void context.chores.once('send a reset mail', () =>
+        mailResetLink(context, body.email),
+      );
+    },
+  );
+
+  routes.post(
+    '/auth/reset',
+    { schema: { ...open, body: passwordResetSchema, response: NO_CONTENT } },
+    async ({ body }, reply) => {
+      await resetPassword(context, body);
+      reply.code(204);
+    },
+  );
+}
+
+export function accountRoutes(routes: Routes, context: Context) {
+  const tags = ['Accounts'];
+
+  routes.get(
+    '/me',
+    { schema: { tags, response: { 200: userSchema } } },
+    async ({ session }) =>
+      toUser(await readAccount(context.database.queries, session.account_id)),
+  );
+
+  routes.post(
+    '/auth/password',
+    {
+      schema: { tags, body: passwordChangeSchema, response: NO_CONTENT },
+      onRequest: countAttempt(context),
+    },
+    async ({ session, body }, reply) => {
+      await changePassword(context, session, body);
+      reply.code(204);
+    },
+  );
+
+  routes.post(
+    '/auth/logout',
+    { schema: { tags, response: NO_CONTENT } },
+    async ({ session }, reply) => {
+      await signOut(context, session);
+      reply.code(204);
+    },
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  modeChangeSchema,
+  offPeriodSchema,
+  offRecapSchema,
+  pushRegistrationSchema,
+  userSchema,
+} from '@sensor-alert/contract';
+import * as z from 'zod/mini';
+import type { Context } from '../core/context';
+import type { Routes } from '../core/http/listener';
+import { idParams, NO_CONTENT } from '../core/http/validation';
+import { setMode } from './modes';
+import { findOffPeriod, recentOffPeriods } from './offPeriods';
+import { registerPhone, requestTestPush, unregisterPhone } from './phones';
+import { recapOf, withEventCounts } from './recap';
+
+export function alertRoutes(routes: Routes, context: Context) {
+  const { queries } = context.database;
+  const tags = ['Alerts'];
+
+  routes.put(
+    '/me/mode',
+    { schema: { tags, body: modeChangeSchema, response: { 200: userSchema } } },
+    ({ session, body }) => setMode(context, session, body),
+  );
+
+  routes.get(
+    '/me/off-periods',
+    { schema: { tags, response: { 200: z.array(offPeriodSchema) } } },
+    async ({ session }) =>
+      withEventCounts(
+        queries,
+        await recentOffPeriods(context, session.account_id),
+      ),
+  );
+
+  routes.get(
+    '/me/off-periods/:id',
+    { schema: { tags, params: idParams, response: { 200: offRecapSchema } } },
+    async ({ session, params }) =>
+      recapOf(
+        queries,
+        await findOffPeriod(context, session.account_id, params.id),
+      ),
+  );
+
+  routes.post(
+    '/push/devices',
+    { schema: { tags, body: pushRegistrationSchema, response: NO_CONTENT } },
+    async ({ session, body }, reply) => {
+      await registerPhone(context, session, body);
+      reply.code(204);
+    },
+  );
+
+  routes.delete(
+    '/push/devices/:token',
+    {
+      schema: {
+        tags,
+        params: z.object({ token: z.string() }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ session, params }, reply) => {
+      await unregisterPhone(context, session, params.token);
+      reply.code(204);
+    },
+  );
+
+  routes.post(
+    '/push/test',
+    { schema: { tags, response: NO_CONTENT } },
+    async ({ session }, reply) => {
+      await requestTestPush(context, session);
+      reply.code(204);
+    },
+  );
+}

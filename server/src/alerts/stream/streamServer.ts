@@ -1,0 +1,145 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import {
+  LIMITS,
+  SECOND_MS,
+  STREAM_CLOSE,
+  STREAM_PATH,
+  type PhoneFrame,
+  type STREAM_TIMING,
+} from '@sensor-alert/contract';
+import { WebSocketServer, type WebSocket } from 'ws';
+import { keepAlive } from '../../accounts/sessions';
+import type { Context } from '../../core/context';
+import { hashSecret } from '../../core/secrets';
+import { Feed } from './feed';
+import { CLOSE, PhoneSocket } from './phoneSocket';
+import { readStanding } from './standing';
+import type { Switchboard } from './switchboard';
+
+export type StreamTiming = Record<keyof typeof STREAM_TIMING, number>;
+
+interface Link {
+  socket: PhoneSocket;
+  hasGreeted: boolean;
+  feed: Feed | null;
+}
+
+const ignore = () => {};
+
+/** Accepts phones at the stream's address, answers their frames and drops silent ones. */
+export class StreamServer {
+  private readonly links = new Set<Link>();
+  private readonly server = new WebSocketServer({
+    noServer: true,
+    path: STREAM_PATH,
+    maxPayload: LIMITS.phoneFrameBytes,
+  });
+
+  constructor(
+    private readonly context: Context,
+    private readonly switchboard: Switchboard,
+    private readonly timing: StreamTiming,
+  ) {}
+
+  attachTo(httpServer: Server) {
+    httpServer.on('upgrade', (request, connection, head) =>
+      this.server.handleUpgrade(request, connection, head, this.accept),
+    );
+  }
+
+  patrol() {
+    const { helloWithinMs, pingEveryMs, deadAfterMs } = this.timing;
+    const now = performance.now();
+    for (const { socket, feed } of this.links) {
+      if (now - socket.heardAt > (feed ? deadAfterMs : helloWithinMs)) {
+        socket.cut();
+      } else if (feed && now - socket.pingedAt >= pingEveryMs) {
+        socket.pingedAt = now;
+        socket.send({ type: 'ping' });
+        this.context.sightings.raise(
+          feed.credentials.sessionHash,
+          this.context.now(),
+        );
+      }
+    }
+  }
+
+  cutAll() {
+    this.links.forEach(({ socket }) => socket.cut());
+  }
+
+  async close() {
+    const closed = once(this.server, 'close');
+    this.server.close();
+    this.links.forEach(({ socket }) => socket.close(CLOSE.goingAway));
+    const patience = setTimeout(() => this.cutAll(), SECOND_MS);
+    await closed;
+    clearTimeout(patience);
+  }
+
+  private readonly accept = (webSocket: WebSocket) => {
+    const socket = new PhoneSocket(webSocket, this.context.log);
+    const link: Link = { socket, hasGreeted: false, feed: null };
+    this.links.add(link);
+    // After an error the socket closes itself.
+    webSocket.on('error', ignore);
+    webSocket.on('ping', () => socket.cutIfOverflowing());
+    webSocket.on('message', data => {
+      const frame = socket.read(data);
+      if (frame) {
+        this.answer(link, frame);
+      }
+    });
+    webSocket.on('close', () => {
+      this.links.delete(link);
+      if (link.feed) {
+        this.switchboard.disconnect(link.feed);
+      }
+    });
+  };
+
+  private answer(link: Link, frame: PhoneFrame) {
+    const { socket } = link;
+    if ((frame.type === 'hello') === link.hasGreeted) {
+      socket.close(CLOSE.badFrame);
+    } else if (frame.type === 'hello') {
+      link.hasGreeted = true;
+      this.admit(link, frame).catch((err: unknown) => socket.fail(err));
+    } else if (frame.type === 'ack') {
+      link.feed?.acknowledge(frame.seq);
+    } else if (frame.type === 'ping') {
+      socket.send({ type: 'pong' });
+    }
+  }
+
+  private async admit(link: Link, hello: { session: string; device: string }) {
+    const { context } = this;
+    const { socket } = link;
+    const sessionHash = hashSecret(hello.session);
+    const tokenHash = hashSecret(hello.device);
+    const standing = await readStanding(
+      context.database.queries,
+      sessionHash,
+      tokenHash,
+    );
+    if (
+      !standing ||
+      !keepAlive(context, { ...standing, token_hash: sessionHash })
+    ) {
+      socket.close(STREAM_CLOSE.sessionEnded);
+    } else if (standing.phone_id === null) {
+      socket.close(STREAM_CLOSE.notRegistered);
+    } else if (socket.isOpen) {
+      const credentials = { sessionHash, tokenHash };
+      link.feed = new Feed(
+        context,
+        socket,
+        credentials,
+        standing.phone_id,
+        standing,
+      );
+      this.switchboard.connect(link.feed);
+    }
+  }
+}

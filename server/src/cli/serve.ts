@@ -1,0 +1,23 @@
+import { Database } from '../core/database/database';
+import { createLog } from '../core/log';
+import { assertSafeToServe, loadSettings } from '../core/settings';
+import { hasTags } from '../tags/provisioning';
+import { runServer } from './runServer';
+import { commandPrefix, say } from './terminal';
+
+export async function serve() {
+  const settings = loadSettings();
+  assertSafeToServe(settings);
+  const log = createLog();
+  const database = await Database.open(settings, log);
+  const server = await runServer({ settings, database, log });
+
+  say(`Sensor Alert is listening on ${server.url}`);
+  if (!(await hasTags(database))) {
+    say(
+      'There are no tags yet. Create an account at that address, then in another terminal run one of:',
+      `  ${commandPrefix} tag simulate   for a virtual tag that you open and close by typing`,
+      `  ${commandPrefix} tag add        for a real one`,
+    );
+  }
+}

@@ -1,0 +1,41 @@
+import type { Log } from './log';
+
+/** Work that repeats. A chore never overlaps itself, and a failure waits for its next turn. */
+export class Chores {
+  private readonly timers = new Set<NodeJS.Timeout>();
+  private readonly running = new Set<Promise<void>>();
+
+  constructor(private readonly log: Log) {}
+
+  /** Runs the chore now, and resolves when that first run has ended. */
+  every(intervalMs: number, name: string, chore: () => unknown) {
+    let isBusy = false;
+    const run = async () => {
+      if (!isBusy) {
+        isBusy = true;
+        await this.once(name, chore);
+        isBusy = false;
+      }
+    };
+    this.timers.add(setInterval(run, intervalMs));
+    return run();
+  }
+
+  /** Runs a chore that nobody waits for, except `stop`. */
+  once(name: string, chore: () => unknown) {
+    const run = Promise.resolve()
+      .then(chore)
+      .then(
+        () => {},
+        (err: unknown) => this.log.error({ err }, `Could not ${name}`),
+      )
+      .finally(() => this.running.delete(run));
+    this.running.add(run);
+    return run;
+  }
+
+  async stop() {
+    this.timers.forEach(timer => clearInterval(timer));
+    await Promise.all(this.running);
+  }
+}

@@ -1,0 +1,5 @@
+export function* chunks<Item>(items: Item[], size: number) {
+  for (let start = 0; start < items.length; start += size) {
+    yield items.slice(start, start + size);
+  }
+}

@@ -1,0 +1,17 @@
+import { Migrator } from 'kysely';
+import type { Engine } from '../engine';
+import { createTables } from './001-createTables';
+
+/** A released migration is never edited: add the next one. */
+export async function migrate({ queries, name }: Engine) {
+  const migrations = {
+    '001-createTables': { up: createTables(name) },
+  };
+  const { error } = await new Migrator({
+    db: queries,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

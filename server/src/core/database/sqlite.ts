@@ -1,0 +1,120 @@
+import { closeSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type Dialect,
+} from 'kysely';
+import type { BulkRows, Engine } from './engine';
+import { ROW_KEYS, type KeyedTable, type Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+export const databaseFile = (dataDir: string) =>
+  join(dataDir, 'sensor-alert.db');
+
+const CACHED_STATEMENTS = 200;
+
+type Prepare = (sql: string) => Sqlite.Statement<unknown[]>;
+
+function statementCache(connection: Sqlite.Database): Prepare {
+  const statements = new Map<string, Sqlite.Statement<unknown[]>>();
+  return sql => {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size >= CACHED_STATEMENTS) {
+        statements.clear();
+      }
+      statement = connection.prepare(sql);
+      statements.set(sql, statement);
+    }
+    return statement;
+  };
+}
+
+function dialectFor(connection: Sqlite.Database, prepare: Prepare): Dialect {
+  const config = { database: { prepare, close: () => connection.close() } };
+
+  class Driver extends SqliteDriver {
+    // The command line writes too. A deferred transaction would fail on meeting it, not wait.
+    override async beginTransaction() {
+      prepare('begin immediate').run();
+    }
+    // SQLite rolls back by itself when the disk is full.
+    override async rollbackTransaction() {
+      if (connection.inTransaction) {
+        prepare('rollback').run();
+      }
+    }
+  }
+
+  class Adapter extends SqliteAdapter {
+    // So that a crash never leaves half a migration.
+    override get supportsTransactionalDdl() {
+      return true;
+    }
+  }
+
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new Driver(config),
+    createAdapter: () => new Adapter(),
+  });
+}
+
+function bulkRowsOn(prepare: Prepare): BulkRows {
+  function runForEach(sql: string, columns: string[], rows: object[]) {
+    const statement = prepare(sql);
+    for (const row of rows as Record<string, unknown>[]) {
+      statement.run(...columns.map(column => row[column]));
+    }
+  }
+
+  return {
+    // The transaction already holds the whole database.
+    async lockRows<Table extends KeyedTable>(table: Table, keys: string[]) {
+      return prepare(
+        `select * from ${table} where ${ROW_KEYS[table]} in (select value from json_each(?))`,
+      ).all(JSON.stringify(keys)) as Tables[Table][];
+    },
+    async insertRows(table, rows) {
+      if (rows[0]) {
+        const columns = Object.keys(rows[0]);
+        const values = columns.map(() => '?');
+        const sql = `insert into ${table} (${columns}) values (${values})`;
+        runForEach(sql, columns, rows);
+      }
+    },
+    async updateRows(table, columns, rows) {
+      const key = ROW_KEYS[table];
+      const changes = columns.map(column => `${column} = ?`);
+      const sql = `update ${table} set ${changes} where ${key} = ?`;
+      runForEach(sql, [...columns, key], rows);
+    },
+  };
+}
+
+export function openSqlite(file: string): Engine {
+  if (file !== IN_MEMORY) {
+    // SQLite gives its WAL files the permissions of this one.
+    closeSync(openSync(file, 'a', 0o600));
+  }
+  const connection = new Sqlite(file, { timeout: 3000 });
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+
+  const prepare = statementCache(connection);
+  const bulkRows = bulkRowsOn(prepare);
+  const queries = new Kysely<Tables>({
+    dialect: dialectFor(connection, prepare),
+  });
+  return {
+    name: 'sqlite',
+    queries,
+    bulkRows: () => bulkRows,
+    peers: null,
+    close: () => queries.destroy(),
+  };
+}

@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
+import { LIMITS, SECOND_MS } from '@sensor-alert/contract';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Log } from '../log';
+import { Refusal } from '../refusal';
+import type { Settings } from '../settings';
+import { answerProblem } from './problems';
+import { validatorFor } from './validation';
+
+export type Routes = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+type Transport = Pick<Settings, 'TLS_CERT' | 'TLS_KEY' | 'TRUST_PROXY'>;
+
+function readCertificate({ TLS_CERT, TLS_KEY }: Transport) {
+  if (!TLS_CERT || !TLS_KEY) {
+    return null;
+  }
+  try {
+    const pair = { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) };
+    createSecureContext(pair);
+    return pair;
+  } catch (cause) {
+    throw new Error('TLS_CERT and TLS_KEY: Give the paths of a PEM pair', {
+      cause,
+    });
+  }
+}
+
+/** An HTTP server that reads JSON, checks it with the contract and answers errors as problems. */
+export function createListener(log: Log, transport: Transport = {}): Routes {
+  const onError = answerProblem(log);
+  // Fastify's own log stays off: URLs carry tag secrets and reset tokens.
+  const listener: FastifyInstance = Fastify({
+    https: readCertificate(transport),
+    trustProxy: transport.TRUST_PROXY ?? false,
+    bodyLimit: LIMITS.requestBytes,
+    requestTimeout: 30 * SECOND_MS,
+    routerOptions: { maxParamLength: 2048 },
+    frameworkErrors: onError,
+  });
+
+  // Sensors label their JSON in many ways, or not at all.
+  listener.removeAllContentTypeParsers();
+  listener.addContentTypeParser('*', { parseAs: 'string' }, (_, body, done) => {
+    const text = String(body).trim();
+    let parsed: unknown;
+    try {
+      parsed = text === '' ? undefined : JSON.parse(text);
+    } catch {
+      return done(new Refusal('INVALID_INPUT', 'body: Send valid JSON'));
+    }
+    done(null, parsed);
+  });
+
+  listener.setValidatorCompiler(validatorFor);
+  // Response schemas type the handlers and fill the OpenAPI page; checking them again would only cost time.
+  listener.setSerializerCompiler(() => JSON.stringify);
+  listener.setErrorHandler(onError);
+  listener.setNotFoundHandler(() => {
+    throw new Refusal('NOT_FOUND', 'There is no such route');
+  });
+  return listener.withTypeProvider<ZodTypeProvider>();
+}
+
+export const bearerOf = (authorization = '') =>
+  /^bearer +(\S+)$/i.exec(authorization)?.[1] ?? '';

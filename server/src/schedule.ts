@@ -1,0 +1,47 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@sensor-alert/contract';
+import { purgeExpiredResetLinks } from './accounts/passwordReset';
+import { purgeIdleSessions } from './accounts/sessions';
+import { endDueOffPeriods } from './alerts/modes';
+import type { StreamServer } from './alerts/stream/streamServer';
+import type { Switchboard } from './alerts/stream/switchboard';
+import type { Context } from './core/context';
+import type { OfflineWatch } from './tags/offlineWatch';
+import type { ReportQueue } from './tags/reportQueue';
+import { purgeRemovedTags } from './tags/retention';
+
+export interface Parts {
+  offlineWatch: OfflineWatch;
+  reports: ReportQueue;
+  switchboard: Switchboard;
+  streams: StreamServer;
+}
+
+/** All that the server does by the clock. */
+export async function startChores(context: Context, parts: Parts) {
+  const { chores, now } = context;
+  // Awaited, so that no phone is told of an Off that ended while the server was down.
+  await chores.every(250, 'end timed Off', () => endDueOffPeriods(context));
+
+  void chores.every(500, 'look for silent tags', () =>
+    parts.offlineWatch.check(),
+  );
+  void chores.every(100, 'save cursors', () => context.cursors.save());
+  void chores.every(SECOND_MS / 2, 'ping phones', () => parts.streams.patrol());
+  void chores.every(MINUTE_MS, 'save sightings', () =>
+    context.sightings.save(),
+  );
+  void chores.every(MINUTE_MS, 'forget old rates', () => {
+    context.attempts.forgetEnded(now());
+    parts.reports.rate.forgetEnded(now());
+  });
+  void chores.every(HOUR_MS, 'purge old data', async () => {
+    await purgeIdleSessions(context);
+    await purgeExpiredResetLinks(context);
+    await purgeRemovedTags(context);
+  });
+  if (context.database.engine.peers) {
+    void chores.every(2 * SECOND_MS, 'look for other servers’ changes', () =>
+      parts.switchboard.wakeThoseBehind(),
+    );
+  }
+}

@@ -1,0 +1,144 @@
+import type { AddressInfo } from 'node:net';
+import { SECOND_MS, STREAM_TIMING } from '@sensor-alert/contract';
+import { StreamServer, type StreamTiming } from './alerts/stream/streamServer';
+import { Switchboard } from './alerts/stream/switchboard';
+import { Chores } from './core/chores';
+import type { Context } from './core/context';
+import type { Database } from './core/database/database';
+import { HighWaterMarks } from './core/database/highWaterMarks';
+import { createListener, type Routes } from './core/http/listener';
+import type { Log } from './core/log';
+import { createMailer, type SendMail } from './core/mail';
+import { RateLimit } from './core/rateLimit';
+import { listenUrl, type Settings } from './core/settings';
+import type { Clock } from './core/time';
+import { addRoutes } from './routes';
+import { startChores, type Parts } from './schedule';
+import { OfflineWatch } from './tags/offlineWatch';
+import { ReportQueue } from './tags/reportQueue';
+import { reportRoutes } from './tags/reportRoutes';
+
+export interface ServerOptions {
+  settings: Settings;
+  database: Database;
+  log: Log;
+  /** The built browser app. */
+  webDir?: string;
+  now?: Clock;
+  sendMail?: SendMail;
+  streamTiming?: StreamTiming;
+}
+
+const FINISH_REQUESTS_WITHIN_MS = 3 * SECOND_MS;
+/** Room for every phone to come back at once. */
+const CONNECTION_BACKLOG = 8192;
+
+function createContext(options: ServerOptions): Context {
+  const { settings, database, log } = options;
+  return {
+    settings,
+    database,
+    log,
+    now: options.now ?? Date.now,
+    sendMail: options.sendMail ?? createMailer(settings, log),
+    chores: new Chores(log),
+    attempts: new RateLimit(settings.AUTH_ATTEMPTS_PER_MINUTE, 'attempts'),
+    sightings: new HighWaterMarks(database, 'sessions', 'last_seen_at'),
+    cursors: new HighWaterMarks(database, 'phones', 'acked_seq'),
+  };
+}
+
+async function listen(
+  listener: Routes,
+  names: string,
+  host: string,
+  port: number,
+) {
+  try {
+    await listener.listen({ host, port, backlog: CONNECTION_BACKLOG });
+  } catch (cause) {
+    throw new Error(`${names}: Cannot listen there`, { cause });
+  }
+  return (listener.server.address() as AddressInfo).port;
+}
+
+export class AlertServer {
+  readonly context: Context;
+  readonly parts: Parts;
+  readonly listener: Routes;
+  private readonly tagListener: Routes | null;
+
+  constructor(private readonly options: ServerOptions) {
+    const { settings, log, streamTiming = STREAM_TIMING } = options;
+    const context = createContext(options);
+    const offlineWatch = new OfflineWatch(context);
+    const switchboard = new Switchboard(context);
+    this.context = context;
+    this.parts = {
+      offlineWatch,
+      switchboard,
+      reports: new ReportQueue(context, offlineWatch),
+      streams: new StreamServer(context, switchboard, streamTiming),
+    };
+    this.listener = createListener(log, settings);
+    this.tagListener = settings.TAG_PORT ? createListener(log) : null;
+  }
+
+  get url() {
+    return listenUrl(this.context.settings);
+  }
+
+  async start() {
+    const { context, parts, listener, tagListener } = this;
+    const { database, settings } = context;
+    database.onNews = news => parts.switchboard.pass(news);
+    await database.engine.peers?.listen(id => parts.switchboard.wake(id));
+    await addRoutes(listener, context, parts.reports, this.options.webDir);
+    parts.streams.attachTo(listener.server);
+    await startChores(context, parts);
+
+    if (tagListener && settings.TAG_PORT) {
+      reportRoutes(tagListener, parts.reports);
+      await listen(tagListener, 'TAG_PORT', '0.0.0.0', settings.TAG_PORT);
+    }
+    const PORT = await listen(
+      listener,
+      'HOST and PORT',
+      settings.HOST,
+      settings.PORT,
+    );
+    context.settings = { ...settings, PORT };
+    parts.offlineWatch.restartGrace();
+  }
+
+  /** Finishes the commits under way, tells the phones, and saves their cursors. */
+  async stop() {
+    const { context, parts } = this;
+    const listeners = [this.listener, this.tagListener].filter(
+      each => each !== null,
+    );
+    const closed = Promise.all(listeners.map(listener => listener.close()));
+    await parts.reports.settled();
+    await parts.streams.close();
+
+    const dropConnections = (
+      which: 'closeIdleConnections' | 'closeAllConnections',
+    ) => listeners.forEach(({ server }) => server[which]());
+    const sweep = setInterval(dropConnections, 20, 'closeIdleConnections');
+    const patience = setTimeout(
+      dropConnections,
+      FINISH_REQUESTS_WITHIN_MS,
+      'closeAllConnections',
+    );
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(patience);
+
+    await parts.reports.settled();
+    await context.chores.stop();
+    await context.chores.once('save cursors and sightings', async () => {
+      await context.cursors.save();
+      await context.sightings.save();
+    });
+  }
+}

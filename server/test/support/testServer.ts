@@ -1,0 +1,74 @@
+import { Database } from '../../src/core/database/database';
+import { createLog } from '../../src/core/log';
+import { parseSettings } from '../../src/core/settings';
+import { AlertServer } from '../../src/server';
+import { newTagId, provisionTags } from '../../src/tags/provisioning';
+import { Client } from './client';
+import { emptyStorage } from './databases';
+import { NO_RATE_LIMITS } from './settings';
+
+/** The real server inside the test's process, on a clock that moves only when told to. */
+export class TestServer extends Client {
+  time = Date.parse('2027-03-01T12:00:00Z');
+  log = '';
+
+  static async start(t, variables = {}, options = {}) {
+    const server = new TestServer();
+    const storage = await emptyStorage();
+    server.options = options;
+    server.variables = {
+      ...NO_RATE_LIMITS,
+      ...storage.settings,
+      PORT: '0',
+      ...variables,
+    };
+    t.after(async () => {
+      await server.stop();
+      await storage.remove();
+    });
+    await server.boot();
+    return server;
+  }
+
+  async boot() {
+    const settings = parseSettings(this.variables);
+    const log = createLog({ write: line => (this.log += line) });
+    this.database = await Database.open(settings, log);
+    const { database, options } = this;
+    this.running = new AlertServer({
+      settings,
+      database,
+      log,
+      now: () => this.time,
+      ...options,
+    });
+    await this.running.start();
+    this.url = this.running.url;
+  }
+
+  async stop() {
+    this.sockets.splice(0).forEach(socket => socket.terminate());
+    await this.running?.stop();
+    await this.database?.close();
+    this.running = this.database = null;
+  }
+
+  async restart(downMs = 0) {
+    await this.stop();
+    this.time += downMs;
+    await this.boot();
+  }
+
+  /** Moves the clock, and looks for silent tags without waiting for the chore. */
+  async pass(ms) {
+    this.time += ms;
+    await this.running.parts.offlineWatch.check();
+  }
+
+  provision(kind) {
+    return provisionTags(this.database, [kind.id ?? newTagId()], kind);
+  }
+}
+
+export const household = async (t, mode, kind) =>
+  (await TestServer.start(t)).household(mode, kind);
