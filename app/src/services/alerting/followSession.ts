@@ -1,0 +1,73 @@
+import type { User } from '@sensor-alert/contract';
+import { openTag } from '../../navigation/openTag';
+import type { Household } from '../../store';
+import { listenerService } from '../background/listenerService';
+import { deviceTray } from '../notifications/deviceTray';
+import { createNotifier } from '../notifications/notifier';
+import { alertSession } from './alertSession';
+import { warning } from './warnings';
+
+const emptyTray = async () =>
+  deviceTray.remove((await deviceTray.list()).map(({ id }) => id));
+
+/** Starts alerts at each sign-in and ends them at each sign-out. Returns the way to stop. */
+export function followSession(household: Household): () => void {
+  const { store } = household;
+  let lastUser: User | null = store.getState().session.user;
+  let alerts: ReturnType<typeof alertSession> | undefined;
+  let isRestored = false;
+  let isStopped = false;
+
+  async function signOff({ alertMode }: User) {
+    const isExpired = store.getState().session.endedBy === 'expiry';
+    await (
+      isExpired
+        ? createNotifier(deviceTray, () => alertMode).notify(
+            warning('signed-out'),
+          )
+        : emptyTray()
+    ).catch(() => {});
+    // Only now, since Android may end the process as soon as the service stops.
+    stopServiceIfSignedOut();
+  }
+
+  function stopServiceIfSignedOut() {
+    if (!store.getState().session.user) {
+      listenerService()?.stop();
+    }
+  }
+
+  function follow() {
+    const { user, serverUrl } = store.getState().session;
+    const session = household.sessionToken();
+    const before = lastUser;
+    lastUser = user;
+    if (before && !user) {
+      alerts?.stop();
+      alerts = undefined;
+      void signOff(before);
+    } else if (alerts) {
+      alerts.update();
+    } else if (user && session && isRestored) {
+      alerts = alertSession(household, { serverUrl, session, userId: user.id });
+      alerts.start();
+    }
+  }
+
+  const unsubscribe = store.subscribe(follow);
+  const stopWatchingTaps = deviceTray.watchTaps(openTag);
+  void household.restored.then(() => {
+    if (!isStopped) {
+      isRestored = true;
+      stopServiceIfSignedOut();
+      follow();
+    }
+  });
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+    stopWatchingTaps();
+    alerts?.stop();
+  };
+}

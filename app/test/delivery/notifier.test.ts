@@ -1,0 +1,163 @@
+import notifee, { AuthorizationStatus } from '@notifee/react-native';
+import { composePush } from '@sensor-alert/contract';
+import { Platform } from 'react-native';
+import { deviceTray } from '../../src/services/notifications/deviceTray';
+import { createNotifier } from '../../src/services/notifications/notifier';
+import { trayDouble } from '../support/notifeeDouble';
+
+const REASONS = { OFFLINE: 'OFFLINE', LOW_BATTERY: 'BATTERY' };
+let mode, notifier, count;
+
+beforeEach(() => {
+  jest.restoreAllMocks();
+  jest.useFakeTimers({ now: new Date('2027-01-06T15:00:00') });
+  Platform.OS = 'android';
+  trayDouble.reset();
+  mode = 'ALERT';
+  count = 0;
+  notifier = createNotifier(deviceTray, () => mode);
+});
+
+function push(tagName, status, { at = '', sentIn = 'ALERT' } = {}) {
+  const event = { status, reason: REASONS[status] ?? 'CONTACT' };
+  const time = new Date(at ? `2027-01-${at}` : Date.now() + count);
+  return {
+    ...composePush(tagName, event, sentIn),
+    ...event,
+    id: `e${++count}`,
+    tagId: tagName,
+    occurredAt: time.toISOString(),
+  };
+}
+
+const movements = (tagName, length, options?) =>
+  Array.from({ length }, (_, i) =>
+    push(tagName, i % 2 ? 'CLOSED' : 'OPEN', options),
+  );
+
+const titlesInTray = () => [...trayDouble.tray.values()].map(n => n.title);
+const channels = () => trayDouble.shown.map(n => n.android.channelId);
+
+test('three pushes stay apart, and a CLOSED does not replace its OPEN', async () => {
+  await notifier.showPushes(movements('Shed', 3));
+
+  expect(titlesInTray()).toEqual(['Shed: OPEN', 'Shed: CLOSED', 'Shed: OPEN']);
+});
+
+test('a late push gives its real time, in the phone’s zone', async () => {
+  await notifier.showPushes([push('Shed', 'OPEN', { at: '04T23:30:00Z' })]);
+
+  expect(trayDouble.shown).toMatchObject([
+    {
+      body: 'Opened (5 Jan 00:30)',
+      android: { timestamp: Date.parse('2027-01-04T23:30:00Z') },
+    },
+  ]);
+});
+
+test('more than three become one summary that names each door that opened', async () => {
+  await notifier.showPushes([
+    push('Attic', 'OFFLINE', { at: '06T08:00' }),
+    push('Back door', 'OPEN', { at: '05T22:10' }),
+    push('Back door', 'LOW_BATTERY', { at: '06T09:00' }),
+    push('Back door', 'CLOSED', { at: '06T09:05' }),
+    push('Back door', 'OPEN', { at: '06T14:30' }),
+    push('Back door', 'CLOSED', { at: '06T14:31' }),
+    push('Garage', 'OPEN', { at: '06T14:40' }),
+  ]);
+
+  expect(trayDouble.shown).toHaveLength(1);
+  const [{ title, android }] = trayDouble.shown;
+  expect(title).toBe('Back door and Garage opened (7 changes)');
+  expect(android.style.text.split('<br>')).toEqual([
+    'Back door: opened 2 times (5 Jan 22:10 to 14:30), battery is running out (09:00), closed (14:31)',
+    'Garage: opened (14:40), still open',
+    'Attic: stopped reporting (08:00)',
+  ]);
+  expect(android.channelId).toBe('alerts');
+});
+
+test('a summary is as loud as its loudest push, and no louder than the mode', async () => {
+  const quiet = () => movements('Shed', 4, { sentIn: 'SILENT' });
+  await notifier.showPushes(quiet());
+  await notifier.showPushes([push('Hall', 'OPEN'), ...quiet()]);
+  mode = 'SAFE';
+  await notifier.showPushes(movements('Hall', 4));
+
+  expect(channels()).toEqual(['silent', 'alerts', 'normal']);
+});
+
+test.each([
+  ['SILENT', ['alerts', 'silent', 'silent']],
+  ['OFF', ['alerts']],
+])('%s quietens the pushes that still wait', async (next, expected) => {
+  trayDouble.beforeDisplay = async () => {
+    mode = next;
+  };
+  await notifier.showPushes(movements('Shed', 3));
+
+  expect(channels()).toEqual(expected);
+});
+
+test('Off that arrives while the tray is being tidied still wins', async () => {
+  jest
+    .spyOn(notifee, 'getDisplayedNotifications')
+    .mockImplementation(async () => {
+      mode = 'OFF';
+      return [];
+    });
+  await notifier.showPushes(movements('Shed', 1));
+
+  expect(trayDouble.shown).toEqual([]);
+});
+
+test('after 60 events the newest shows, and so does another door’s only OPEN', async () => {
+  for (const each of [push('Cellar', 'OPEN'), ...movements('Hall', 60)]) {
+    await notifier.showPushes([each]);
+    // The twentieth is the service's own.
+    expect(trayDouble.tray.size).toBeLessThanOrEqual(19);
+  }
+
+  expect(trayDouble.shown).toHaveLength(61);
+  expect(trayDouble.tray.has('e61')).toBe(true);
+  expect(titlesInTray()).toContain('Cellar: OPEN');
+});
+
+test('a tray full of different doors gives up its CLOSEDs before any OPEN', async () => {
+  for (let door = 0; door < 18; door++) {
+    await notifier.showPushes(movements(`Door ${door}`, 2));
+  }
+
+  expect(titlesInTray().filter(title => /OPEN/.test(title))).toHaveLength(18);
+  expect(titlesInTray()).toContain('Door 17: CLOSED');
+});
+
+test('a tray that cannot be listed still gets the alert', async () => {
+  jest
+    .spyOn(notifee, 'getDisplayedNotifications')
+    .mockRejectedValue(new Error());
+  await notifier.showPushes(movements('Shed', 1));
+
+  expect(titlesInTray()).toEqual(['Shed: OPEN']);
+});
+
+test('a batch that fails part-way does not repeat what it showed', async () => {
+  const batch = movements('Shed', 3);
+  trayDouble.beforeDisplay = jest
+    .fn()
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValueOnce(new Error('Busy'));
+  await expect(notifier.showPushes(batch)).rejects.toThrow('Busy');
+  await notifier.showPushes(batch);
+
+  expect(trayDouble.shown.map(({ id }) => id)).toEqual(['e1', 'e2', 'e3']);
+});
+
+test('blocked notifications are no failure to retry, which would stall the stream', async () => {
+  Platform.OS = 'ios';
+  trayDouble.permission = AuthorizationStatus.DENIED;
+
+  await expect(notifier.showPushes(movements('Shed', 1))).resolves.toBe(
+    undefined,
+  );
+});

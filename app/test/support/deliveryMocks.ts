@@ -1,0 +1,9 @@
+import { NativeModules } from 'react-native';
+
+// Our own Android module, AlertListenerModule.kt.
+NativeModules.AlertListener = {
+  start: jest.fn(async () => true),
+  stop: jest.fn(),
+  tickIn: jest.fn(),
+  stayAwake: jest.fn(),
+};

@@ -1,0 +1,23 @@
+#!/bin/sh
+# Makes the release bundles for Android and iOS and compiles them to Hermes
+# bytecode, in app/build/. Needs neither platform's SDK.
+set -eu
+cd "$(dirname "$0")/../app"
+
+case $(uname) in
+  Darwin) hermesc=../node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
+  *) hermesc=../node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
+esac
+
+mkdir -p build
+# What Gradle and CocoaPods ask for, to link the native libraries.
+npx react-native config >build/autolinking.json
+
+for platform in android ios; do
+  out=build/$platform
+  mkdir -p "$out"
+  npx react-native bundle --platform "$platform" --dev false --minify false \
+    --entry-file index.js --bundle-output "$out/index.js" --assets-dest "$out"
+  "$hermesc" -O -w -emit-binary -out "$out/index.hbc" "$out/index.js"
+  echo "$platform: $(wc -c <"$out/index.hbc") bytes of bytecode"
+done
