@@ -1,0 +1,24 @@
+import { sessionSender, type SessionSource } from './client';
+import { accountCalls, entryCalls } from './services/accounts';
+import { eventCalls } from './services/events';
+import { planCalls } from './services/plans';
+import { pushCalls } from './services/push';
+import { tagCalls } from './services/tags';
+
+export * from './failure';
+export type { Credentials } from './client';
+export type { EventQuery } from './services/events';
+
+export function createApi(session: SessionSource) {
+  const send = sessionSender(session);
+  return {
+    entry: entryCalls,
+    account: accountCalls(send),
+    tags: tagCalls(send),
+    events: eventCalls(send),
+    plans: planCalls(send),
+    push: pushCalls(send),
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;

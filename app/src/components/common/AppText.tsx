@@ -1,0 +1,28 @@
+import { Text, type TextProps } from 'react-native';
+import { textVariants, usePalette } from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof textVariants;
+  muted?: boolean;
+  color?: string;
+}
+
+export function AppText({
+  variant = 'body',
+  muted,
+  color,
+  style,
+  ...text
+}: AppTextProps) {
+  const palette = usePalette();
+  return (
+    <Text
+      {...text}
+      style={[
+        textVariants[variant],
+        { color: color ?? (muted ? palette.muted : palette.text) },
+        style,
+      ]}
+    />
+  );
+}

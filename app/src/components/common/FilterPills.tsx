@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, usePalette } from '../../theme';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
+
+interface FilterPillsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  selected: Value | undefined;
+  onSelect: (value: Value) => void;
+}
+
+export function FilterPills<Value>({
+  label,
+  options,
+  selected,
+  onSelect,
+}: FilterPillsProps<Value>) {
+  const palette = usePalette();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => {
+        const isSelected = option.value === selected;
+        const fill = isSelected ? palette.actionFill : palette.neutral.tint;
+        return (
+          <Tappable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(option.value)}
+            style={[styles.pill, { backgroundColor: fill }]}
+          >
+            <AppText
+              variant="label"
+              color={isSelected ? palette.onFill : palette.neutral.text}
+            >
+              {option.label}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  pill: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.base,
+    borderRadius: radius.pill,
+  },
+});

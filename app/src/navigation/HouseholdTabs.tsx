@@ -1,0 +1,43 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { OffMark } from '../components/off/OffMark';
+import { DevicesScreen } from '../screens/main/DevicesScreen';
+import { FloorPlansScreen } from '../screens/main/FloorPlansScreen';
+import { HomeScreen } from '../screens/main/HomeScreen';
+import { ProfileScreen } from '../screens/main/ProfileScreen';
+import { textVariants, usePalette } from '../theme';
+import { heroHeader, plainHeader } from './headers';
+import { TAB_LOOK, TabBar } from './TabBar';
+import type { TabParams } from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderOffMark = () => <OffMark />;
+
+export function HouseholdTabs() {
+  const palette = usePalette();
+  return (
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={({ route }) => ({
+        ...plainHeader(palette),
+        title: TAB_LOOK[route.name].title,
+        headerTitleAlign: 'left',
+        headerTitleStyle: textVariants.title,
+        headerRight: route.name === 'Home' ? undefined : renderOffMark,
+      })}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Devices" component={DevicesScreen} />
+      <Tabs.Screen name="FloorPlans" component={FloorPlansScreen} />
+      <Tabs.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={heroHeader(palette)}
+      />
+    </Tabs.Navigator>
+  );
+}

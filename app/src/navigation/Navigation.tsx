@@ -1,0 +1,56 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { StatusBar } from 'react-native';
+import { usePalette, type Palette } from '../theme';
+import { linking } from './linking';
+import { navigator, openWantedTag } from './openTag';
+import { RootStack } from './RootStack';
+
+const HERO_SCREENS = ['SignIn', 'CreateAccount', 'ResetRequest', 'Profile'];
+
+const documentTitle = { formatter: () => 'Sensor Alert' };
+
+function navigationTheme({ isDark, page, card, text, line, action }: Palette) {
+  const base = isDark ? DarkTheme : DefaultTheme;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: action.text,
+      background: page,
+      border: line,
+      card,
+      text,
+    },
+  };
+}
+
+export function Navigation() {
+  const palette = usePalette();
+  const [isOnHero, setOnHero] = useState(false);
+
+  function onScreenChange() {
+    setOnHero(HERO_SCREENS.includes(navigator.getCurrentRoute()?.name ?? ''));
+    openWantedTag();
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      documentTitle={documentTitle}
+      theme={navigationTheme(palette)}
+      onReady={onScreenChange}
+      onStateChange={onScreenChange}
+    >
+      <StatusBar
+        barStyle={isOnHero || palette.isDark ? 'light-content' : 'dark-content'}
+      />
+      <RootStack />
+    </NavigationContainer>
+  );
+}

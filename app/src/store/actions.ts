@@ -1,0 +1,36 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { Tag, TagEvent, User } from '@sensor-alert/contract';
+
+// The actions that several slices answer to.
+
+const withTime = <Payload>(payload: Payload) => ({
+  payload,
+  meta: { at: new Date().toISOString() },
+});
+
+export type SessionEnd = 'logout' | 'expiry';
+
+export const sessionStarted = createAction(
+  'session/started',
+  withTime<{ serverUrl: string; user: User }>,
+);
+
+export const sessionEnded = createAction<{
+  by: SessionEnd;
+  lostEdits: number;
+}>('session/ended');
+
+export const changesReceived = createAction(
+  'stream/changesReceived',
+  withTime<{ events: TagEvent[]; tags: Tag[] }>,
+);
+
+export const householdRefreshed = createAction('household/refreshed', () =>
+  withTime(undefined),
+);
+
+export const refreshFailed = createAction('household/refreshFailed');
+
+export const tagRemoved = createAction<string>('tags/removed');
+
+export const planDeleted = createAction<string>('plans/deleted');

@@ -1,0 +1,15 @@
+export { changesReceived } from './actions';
+export * from './hooks';
+export * from './household';
+export type { HouseholdState } from './reducer';
+export * from './selectors';
+export { linkChanged, type LinkState } from './slices/link';
+export { recapDismissed } from './slices/off';
+export { refusalsRead, type PlanDraft } from './slices/pendingWrites';
+export { serverChosen, userReceived, userRestated } from './slices/session';
+export * from './thunks/edits';
+export * from './thunks/history';
+export * from './thunks/mode';
+export * from './thunks/refresh';
+export * from './thunks/session';
+export type { Thunk } from './types';

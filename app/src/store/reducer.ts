@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, isAnyOf, type Reducer } from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  persistReducer,
+  type MigrationManifest,
+} from 'redux-persist';
+import { sessionEnded, sessionStarted } from './actions';
+import { eventsSlice } from './slices/events';
+import { linkSlice } from './slices/link';
+import { modeRequestSlice } from './slices/modeRequest';
+import { offSlice } from './slices/off';
+import { pendingWritesSlice } from './slices/pendingWrites';
+import { plansSlice } from './slices/plans';
+import { sessionSlice } from './slices/session';
+import { tagsSlice } from './slices/tags';
+
+const slices = combineSlices(
+  sessionSlice,
+  linkSlice,
+  modeRequestSlice,
+  tagsSlice,
+  eventsSlice,
+  plansSlice,
+  offSlice,
+  pendingWritesSlice,
+);
+export type HouseholdState = ReturnType<typeof slices>;
+
+const changesAccount = isAnyOf(sessionStarted, sessionEnded);
+
+/** Nothing of one account is left for the next. */
+const rootReducer: Reducer<HouseholdState> = (state, action) =>
+  slices(
+    state && changesAccount(action)
+      ? { session: state.session, link: state.link }
+      : state,
+    action,
+  );
+
+/** When a cached slice changes shape, raise the version and add its step under that number. */
+const CACHE_VERSION = 1;
+const MIGRATIONS: MigrationManifest = {};
+
+const CACHED: (keyof HouseholdState)[] = [
+  'session',
+  'tags',
+  'events',
+  'plans',
+  'off',
+  'pendingWrites',
+];
+
+export const createCachedReducer = () =>
+  persistReducer(
+    {
+      key: 'household',
+      storage: AsyncStorage,
+      whitelist: CACHED,
+      version: CACHE_VERSION,
+      migrate: createMigrate(MIGRATIONS),
+      // By default a slow disk starts the app empty, and the cache is overwritten.
+      timeout: 0,
+    },
+    rootReducer,
+  );

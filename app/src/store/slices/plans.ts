@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { FloorPlan } from '@sensor-alert/contract';
+import { planDeleted, tagRemoved } from '../actions';
+import { withPlanInPlace, withoutTags } from '../placements';
+import { findById, keepIfSame } from '../sameContent';
+
+export const plansSlice = createSlice({
+  name: 'plans',
+  initialState: { items: [] as FloorPlan[], loaded: false },
+  reducers: {
+    planReceived(state, { payload }: PayloadAction<FloorPlan>) {
+      const held = findById(state.items, payload.id);
+      if (!held) {
+        state.items.push(payload);
+      } else if (payload.version >= held.version) {
+        state.items = withPlanInPlace(state.items, payload);
+      }
+    },
+    plansListed(state, { payload }: PayloadAction<FloorPlan[]>) {
+      state.loaded = true;
+      state.items = payload.map(plan =>
+        keepIfSame(findById(state.items, plan.id), plan),
+      );
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(planDeleted, (state, { payload }) => {
+        state.items = state.items.filter(({ id }) => id !== payload);
+      })
+      .addCase(tagRemoved, (state, { payload }) => {
+        state.items = state.items.map(plan =>
+          withoutTags(plan, tagId => tagId === payload),
+        );
+      }),
+});
+
+export const { planReceived, plansListed } = plansSlice.actions;

@@ -1,0 +1,54 @@
+import { MINUTE_MS, SECOND_MS } from '@sensor-alert/contract';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+// All in the phone's own time zone.
+
+type Moment = string | number | Date;
+
+export const formatClock = (moment: Moment) => format(moment, 'HH:mm');
+
+const NEAR_DAYS: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+
+export function formatDay(moment: Moment, today: Moment) {
+  return (
+    NEAR_DAYS[differenceInCalendarDays(moment, today)] ??
+    format(moment, isSameYear(moment, today) ? 'EEE d MMM' : 'd MMM yyyy')
+  );
+}
+
+/** For use inside a sentence: "14:05", "yesterday 14:05" or "Mon 4 Jan 14:05". */
+export function formatMoment(moment: Moment, today: Moment) {
+  const offset = differenceInCalendarDays(moment, today);
+  const day = NEAR_DAYS[offset]?.toLowerCase() ?? formatDay(moment, today);
+  return offset === 0 ? formatClock(moment) : `${day} ${formatClock(moment)}`;
+}
+
+/** The two largest units: "45 s", "12 min", "3 h 5 min", "2 d 4 h". */
+export function formatSpan(ms: number) {
+  const seconds = Math.max(1, Math.round(ms / SECOND_MS));
+  if (seconds < 60) {
+    return `${seconds} s`;
+  }
+  const minutes = Math.round(ms / MINUTE_MS);
+  const hours = Math.floor(minutes / 60);
+  const parts: [number, string][] =
+    hours >= 24
+      ? [
+          [Math.floor(hours / 24), 'd'],
+          [hours % 24, 'h'],
+        ]
+      : [
+          [hours, 'h'],
+          [minutes % 60, 'min'],
+        ];
+  return parts
+    .filter(([amount]) => amount > 0)
+    .map(part => part.join(' '))
+    .join(' ');
+}

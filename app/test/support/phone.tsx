@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { App } from '../../src/App';
+import {
+  createHousehold,
+  refreshHousehold,
+  serverChosen,
+  signIn,
+  type Household,
+} from '../../src/store';
+import { keychainDouble, netInfoDouble } from './deviceDoubles';
+import { setAirplaneMode } from './radio';
+import { startStandIn, type Account, type StandIn } from './standIn';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** The stand-in of the test file that called `setUpPhoneTests`. */
+export const server = {} as StandIn;
+
+let running: Household | null = null;
+
+export const phone = {
+  get household() {
+    return running!;
+  },
+  get state() {
+    return running!.store.getState();
+  },
+  dispatch: (action =>
+    running!.store.dispatch(action)) as Household['store']['dispatch'],
+
+  /** Starts the app on whatever the phone has stored. */
+  async launch() {
+    running = createHousehold();
+    await running.restored;
+    running.store.dispatch(serverChosen(server.url));
+    render(<App household={running} />);
+    await act(async () => {});
+  },
+
+  /** Starts the app signed in, and waits until it is live and up to date. */
+  async signIn(account: Pick<Account, 'email' | 'password'>) {
+    if (!running) {
+      await phone.launch();
+    }
+    await act(() => phone.dispatch(signIn(account)));
+    await phone.untilLive();
+  },
+
+  async untilLive() {
+    await waitFor(() => expect(phone.state.link.state).toBe('connected'));
+    await act(() => phone.dispatch(refreshHousehold()));
+  },
+
+  /** Ends the app's process. Storage and keychain stay. */
+  async quit() {
+    if (running) {
+      cleanup();
+      await running.flush();
+      running.close();
+      running = null;
+    }
+  },
+
+  async restart() {
+    await phone.quit();
+    await phone.launch();
+  },
+
+  /** Airplane mode: the network is reported down, and no request or socket gets through. */
+  goOffline: () => act(async () => setNetwork(false)),
+  goOnline: () => act(async () => setNetwork(true)),
+};
+
+function setNetwork(isUp: boolean) {
+  setAirplaneMode(!isUp);
+  netInfoDouble.set(isUp);
+}
+
+/** Presses the control with that accessible name, once it is there and enabled. */
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await act(async () => {});
+}
+
+export const openTab = (name: string) => tap(name, 'tab');
+
+export async function fillIn(label: string, text: string) {
+  const [field] = (await screen.findAllByLabelText(label)).filter(
+    element => String(element.type) === 'TextInput',
+  );
+  fireEvent.changeText(field, text);
+}
+
+/** One server for the file, and a factory-new phone for each test. */
+export function setUpPhoneTests() {
+  beforeAll(async () => {
+    Object.assign(server, await startStandIn());
+  });
+  afterEach(async () => {
+    await phone.quit();
+    setNetwork(true);
+    keychainDouble.entries.clear();
+    await AsyncStorage.clear();
+    await server.clearFaults();
+  });
+  afterAll(() => server.stop());
+}

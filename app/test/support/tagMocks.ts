@@ -1,0 +1,2 @@
+// Stand-ins for the camera, photo and permission modules.
+export {};
