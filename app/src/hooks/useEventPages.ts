@@ -77,7 +77,17 @@ export function useEventPages({
     [dispatch, tagId, since, periodId],
   );
 
-  useEffect(() => void loadAfter(null), [loadAfter, isOffline]);
+  useEffect(() => {
+    void loadAfter(null);
+  }, [loadAfter]);
+
+  const wasOffline = useRef(isOffline);
+  useEffect(() => {
+    if (wasOffline.current && !isOffline) {
+      void loadAfter(null);
+    }
+    wasOffline.current = isOffline;
+  }, [isOffline, loadAfter]);
 
   // Live events are copied in as they come, since the cache lets them go again.
   useEffect(() => {
@@ -107,6 +117,6 @@ export function useEventPages({
     events,
     state,
     hasMore: Boolean(loaded?.nextCursor),
-    loadMore: () => void loadAfter(loaded),
+    loadMore: () => loadAfter(loaded),
   };
 }

@@ -7,8 +7,8 @@ import { DevicesScreen } from '../screens/main/DevicesScreen';
 import { FloorPlansScreen } from '../screens/main/FloorPlansScreen';
 import { HomeScreen } from '../screens/main/HomeScreen';
 import { ProfileScreen } from '../screens/main/ProfileScreen';
-import { textVariants, usePalette } from '../theme';
-import { heroHeader, plainHeader } from './headers';
+import { usePalette } from '../theme';
+import { headerTitle, heroHeader, plainHeader } from './headers';
 import { TAB_LOOK, TabBar } from './TabBar';
 import type { TabParams } from './types';
 
@@ -26,7 +26,7 @@ export function HouseholdTabs() {
         ...plainHeader(palette),
         title: TAB_LOOK[route.name].title,
         headerTitleAlign: 'left',
-        headerTitleStyle: textVariants.title,
+        headerTitleStyle: headerTitle('title'),
         headerRight: route.name === 'Home' ? undefined : renderOffMark,
       })}
     >

@@ -1,12 +1,15 @@
 import { textVariants, type Palette } from '../theme';
 
-const { fontSize, fontWeight } = textVariants.section;
+export function headerTitle(variant: 'title' | 'section') {
+  const { fontSize, fontWeight } = textVariants[variant];
+  return { fontFamily: 'System', fontSize, fontWeight };
+}
 
 export const plainHeader = (palette: Palette) => ({
   headerShadowVisible: false,
   headerStyle: { backgroundColor: palette.page },
   headerTintColor: palette.text,
-  headerTitleStyle: { fontSize, fontWeight },
+  headerTitleStyle: headerTitle('section'),
 });
 
 /** Runs on into the hero of a HeroSheet. */

@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import type { Tag, TagEvent, User } from '@sensor-alert/contract';
 
 // The actions that several slices answer to.
@@ -20,10 +20,14 @@ export const sessionEnded = createAction<{
   lostEdits: number;
 }>('session/ended');
 
+export const changesAccount = isAnyOf(sessionStarted, sessionEnded);
+
 export const changesReceived = createAction(
   'stream/changesReceived',
   withTime<{ events: TagEvent[]; tags: Tag[] }>,
 );
+
+export const householdRestored = createAction('household/restored');
 
 export const householdRefreshed = createAction('household/refreshed', () =>
   withTime(undefined),

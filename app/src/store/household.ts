@@ -2,15 +2,11 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { createApi } from '../api';
 import { watchNetwork } from '../services/network';
+import { householdRestored } from './actions';
 import { createLane } from './lane';
 import { createCachedReducer } from './reducer';
 import { networkChanged } from './slices/link';
-import { refreshHousehold } from './thunks/refresh';
-import {
-  matchSessionToVault,
-  sendLogOuts,
-  sessionExpired,
-} from './thunks/session';
+import { matchSessionToVault, sessionExpired } from './thunks/session';
 import type { ThunkTools } from './types';
 import { createUpkeep } from './upkeep';
 import { createVault } from './vault';
@@ -22,7 +18,7 @@ export function createHousehold() {
     vault,
     api: createApi({
       current: vault.current,
-      onRejected: (): void => void store.dispatch(sessionExpired()),
+      onRejected: (): Promise<void> => store.dispatch(sessionExpired()),
     }),
     lanes: {
       mode: createLane(),
@@ -58,8 +54,7 @@ export function createHousehold() {
     // An unreadable keychain ends in Sign in, not in an app that never starts.
     await Promise.allSettled([cacheRead, vault.load()]);
     await store.dispatch(matchSessionToVault()).catch(() => {});
-    void store.dispatch(sendLogOuts());
-    void store.dispatch(refreshHousehold());
+    store.dispatch(householdRestored());
   }
 
   return {

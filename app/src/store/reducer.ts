@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineSlices, isAnyOf, type Reducer } from '@reduxjs/toolkit';
+import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import {
   createMigrate,
   persistReducer,
   type MigrationManifest,
 } from 'redux-persist';
-import { sessionEnded, sessionStarted } from './actions';
+import { changesAccount } from './actions';
 import { eventsSlice } from './slices/events';
 import { linkSlice } from './slices/link';
 import { modeRequestSlice } from './slices/modeRequest';
@@ -26,8 +26,6 @@ const slices = combineSlices(
   pendingWritesSlice,
 );
 export type HouseholdState = ReturnType<typeof slices>;
-
-const changesAccount = isAnyOf(sessionStarted, sessionEnded);
 
 /** Nothing of one account is left for the next. */
 const rootReducer: Reducer<HouseholdState> = (state, action) =>

@@ -15,6 +15,13 @@ export const selectUser = (state: HouseholdState) => state.session.user;
 export const selectIsOffline = ({ link }: HouseholdState) =>
   !link.networkUp || link.interrupted;
 
+/** True while each change on the server reaches this phone at once. */
+export const selectIsLive = ({ link }: HouseholdState) =>
+  link.networkUp && link.state === 'connected';
+
+export const selectOffPeriod = (state: HouseholdState, periodId: string) =>
+  findById(state.off.periods, periodId);
+
 export const selectUnsentEditCount = (state: HouseholdState) =>
   selectQueue(state).length;
 

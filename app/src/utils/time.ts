@@ -22,11 +22,15 @@ export function formatDay(moment: Moment, today: Moment) {
   );
 }
 
+export const formatDayInSentence = (moment: Moment, today: Moment) =>
+  NEAR_DAYS[differenceInCalendarDays(moment, today)]?.toLowerCase() ??
+  formatDay(moment, today);
+
 /** For use inside a sentence: "14:05", "yesterday 14:05" or "Mon 4 Jan 14:05". */
 export function formatMoment(moment: Moment, today: Moment) {
-  const offset = differenceInCalendarDays(moment, today);
-  const day = NEAR_DAYS[offset]?.toLowerCase() ?? formatDay(moment, today);
-  return offset === 0 ? formatClock(moment) : `${day} ${formatClock(moment)}`;
+  return differenceInCalendarDays(moment, today) === 0
+    ? formatClock(moment)
+    : `${formatDayInSentence(moment, today)} ${formatClock(moment)}`;
 }
 
 /** The two largest units: "45 s", "12 min", "3 h 5 min", "2 d 4 h". */
@@ -51,4 +55,9 @@ export function formatSpan(ms: number) {
     .filter(([amount]) => amount > 0)
     .map(part => part.join(' '))
     .join(' ');
+}
+
+/** "at 14:05", "tomorrow at 07:00" or "Mon 11 Jan at 07:00". */
+export function formatDue(moment: Moment, today: Moment) {
+  return formatMoment(moment, today).replace(/\d\d:\d\d$/, 'at $&');
 }

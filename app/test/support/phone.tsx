@@ -105,6 +105,10 @@ export function setUpPhoneTests() {
   beforeAll(async () => {
     Object.assign(server, await startStandIn());
   });
+  beforeEach(() => {
+    // The server changes the screens at its own pace, which `act` cannot wrap.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  });
   afterEach(async () => {
     await phone.quit();
     setNetwork(true);

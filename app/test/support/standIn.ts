@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import path from 'node:path';
+import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
-export const REPO_ROOT = path.resolve(__dirname, '../../..');
+// Jest runs in app/, and the Chromium tests at the root.
+const REPO_ROOT = existsSync('server') ? '.' : '..';
 
 export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 export type Account = Awaited<ReturnType<StandIn['createAccount']>>;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, usePalette } from '../../theme';
+import { radius, size, space, usePalette } from '../../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -7,6 +7,8 @@ interface FilterPillsProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
+  /** Lays the pills out as a grid, not in one row. */
+  columns?: number;
   selected: Value | undefined;
   onSelect: (value: Value) => void;
 }
@@ -14,10 +16,12 @@ interface FilterPillsProps<Value> {
 export function FilterPills<Value>({
   label,
   options,
+  columns,
   selected,
   onSelect,
 }: FilterPillsProps<Value>) {
   const palette = usePalette();
+  const minWidth = columns ? (`${90 / columns}%` as const) : size.touch;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -29,7 +33,7 @@ export function FilterPills<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={[styles.pill, { backgroundColor: fill }]}
+            style={[styles.pill, { backgroundColor: fill, minWidth }]}
           >
             <AppText
               variant="label"
@@ -50,7 +54,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.base,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
   },
 });

@@ -1,9 +1,44 @@
-import { AppText, ScreenFrame } from '../../components/common';
+import type { OffPeriod } from '@sensor-alert/contract';
+import { EmptyNotice, ScreenFrame } from '../../components/common';
+import { EventList } from '../../components/events/EventList';
+import { PeriodsUnavailable } from '../../components/off/PeriodsUnavailable';
+import { PeriodSummary } from '../../components/off/PeriodSummary';
+import { useEventPages } from '../../hooks/useEventPages';
+import type { ScreenProps } from '../../navigation/types';
+import { selectOffPeriod, useHouseholdState } from '../../store';
 
-export function OffPeriodScreen() {
+interface PeriodEventsProps {
+  period: OffPeriod;
+}
+
+function PeriodEvents({ period }: PeriodEventsProps) {
+  const pages = useEventPages({ offPeriod: period });
   return (
-    <ScreenFrame>
-      <AppText>OffPeriod</AppText>
+    <EventList
+      withTagNames
+      pages={pages}
+      header={<PeriodSummary period={period} />}
+    />
+  );
+}
+
+export function OffPeriodScreen({ route }: ScreenProps<'OffPeriod'>) {
+  const period = useHouseholdState(state =>
+    selectOffPeriod(state, route.params.periodId),
+  );
+  return (
+    <ScreenFrame scroll={false}>
+      {period ? (
+        <PeriodEvents period={period} />
+      ) : (
+        <PeriodsUnavailable>
+          <EmptyNotice
+            icon="history"
+            title="This period is no longer listed"
+            detail="Its events are still in each tag’s history."
+          />
+        </PeriodsUnavailable>
+      )}
     </ScreenFrame>
   );
 }

@@ -3,22 +3,22 @@ import type { OffPeriod, OffRecap, TagEvent } from '@sensor-alert/contract';
 import { changesReceived, sessionStarted } from '../actions';
 
 interface OffState {
-  /** Newest first; null until fetched. */
-  periods: OffPeriod[] | null;
+  /** Newest first. */
+  periods: OffPeriod[];
   /** The ended periods that this phone has not dismissed, newest first. */
   recaps: OffRecap[];
   /** Periods that ended up to here were dismissed, or came before sign-in. */
   seenThrough: string;
 }
 
-const initialState: OffState = { periods: null, recaps: [], seenThrough: '' };
+const initialState: OffState = { periods: [], recaps: [], seenThrough: '' };
 
 export const isUnseen = ({ endedAt }: OffPeriod, seenThrough: string) =>
   endedAt !== null && endedAt > seenThrough;
 
 /** Keeps the running period's count live, however many events the cache has let go. */
 function countOn({ periods }: OffState, events: TagEvent[]) {
-  const running = periods?.find(({ endedAt }) => endedAt === null);
+  const running = periods.find(({ endedAt }) => endedAt === null);
   if (running) {
     const uncounted = events
       .filter(({ alertMode }) => alertMode === 'OFF')

@@ -34,10 +34,10 @@ const sendMode =
   };
 
 /** One request at a time and the last tap last, so that fast taps cannot overtake each other. */
-export const changeMode = (change: ModeChange): Thunk =>
-  whenOnline((dispatch, getState, { lanes }) => {
+export const changeMode = (change: ModeChange): Thunk<User | null> =>
+  whenOnline(async (dispatch, getState, { lanes }) => {
     dispatch(modeRequested(change));
-    return lanes.mode.run(async isOutdated => {
+    await lanes.mode.run(async isOutdated => {
       const latest = getState().modeRequest;
       try {
         await (latest && dispatch(sendMode(latest)));
@@ -47,6 +47,7 @@ export const changeMode = (change: ModeChange): Thunk =>
         }
       }
     });
+    return getState().session.user;
   });
 
 export const sendTestPush = (): Thunk =>

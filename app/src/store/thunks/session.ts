@@ -4,7 +4,7 @@ import {
   type PasswordChange,
   type SignInRequest,
 } from '@sensor-alert/contract';
-import { RequestFailure, toFailure } from '../../api';
+import { isRefusal, RequestFailure, toFailure } from '../../api';
 import { readDeviceName } from '../../services/deviceInfo';
 import { sessionEnded, sessionStarted, type SessionEnd } from '../actions';
 import { selectUnsentEditCount } from '../selectors';
@@ -51,7 +51,7 @@ export const sendLogOuts =
         const failure = await api.entry
           .endSession(credentials)
           .then(() => null, toFailure);
-        if (!failure || failure.status === 401) {
+        if (!failure || failure.status === 401 || isRefusal(failure)) {
           await vault.forget(credentials);
         }
       }),

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useTagNames } from '../../hooks/useTagNames';
+import { selectIsOffline, useHouseholdState } from '../../store';
+import { space, usePalette } from '../../theme';
+import { EmptyNotice, Panel, Waiting } from '../common';
+import { EventRow } from '../events/EventRow';
+import { SectionHead } from './SectionHead';
+
+const SHOWN_EVENTS = 5;
+
+function NoEvents() {
+  const navigation = useNavigation();
+  const isOffline = useHouseholdState(selectIsOffline);
+  const { loaded, items } = useHouseholdState(state => state.tags);
+  if (!loaded) {
+    return isOffline ? (
+      <EmptyNotice
+        icon="cloud-off"
+        title="Nothing loaded yet"
+        detail="Events appear when the server can be reached."
+      />
+    ) : (
+      <Waiting />
+    );
+  }
+  return items.length > 0 ? (
+    <EmptyNotice
+      icon="history"
+      title="No events yet"
+      detail="Open a door or window, and it shows up here."
+    />
+  ) : (
+    <EmptyNotice
+      icon="sensors"
+      title="Nothing to watch yet"
+      action={{
+        label: 'Add your first tag',
+        onPress: () => navigation.navigate('AddTag'),
+      }}
+    />
+  );
+}
+
+export function RecentEvents() {
+  const { line } = usePalette();
+  const names = useTagNames();
+  const events = useHouseholdState(state => state.events)
+    .filter(({ tagId }) => tagId in names)
+    .slice(0, SHOWN_EVENTS);
+
+  return (
+    <View>
+      <SectionHead title="Recent events" />
+      <Panel style={styles.card}>
+        <View role="list">
+          {events.map((event, index) => (
+            <View
+              key={event.id}
+              style={[
+                styles.row,
+                { borderColor: line },
+                index > 0 && styles.divided,
+              ]}
+            >
+              <EventRow event={event} tagName={names[event.tagId]} />
+            </View>
+          ))}
+        </View>
+        {events.length === 0 && <NoEvents />}
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs },
+  row: { paddingVertical: space.md },
+  divided: { borderTopWidth: 1 },
+});

@@ -1,0 +1,46 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@sensor-alert/contract';
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+
+const MORNING_HOUR = 7;
+
+export const OFF_TIMERS = [
+  { value: 'oneHour', label: '1 hour' },
+  { value: 'fourHours', label: '4 hours' },
+  { value: 'morning', label: 'Until 07:00' },
+  { value: 'none', label: 'Until I turn it on' },
+] as const;
+export type OffTimer = (typeof OFF_TIMERS)[number]['value'];
+
+/** By the calendar, since the night on which the clocks change has 23 or 25 hours. */
+function nextMorning(now: number) {
+  const morningOf = (day: Date) => setHours(day, MORNING_HOUR).getTime();
+  const today = startOfDay(now);
+  return morningOf(today) > now
+    ? morningOf(today)
+    : morningOf(addDays(today, 1));
+}
+
+export function secondsOff(timer: OffTimer, now: number) {
+  const ms = {
+    oneHour: HOUR_MS,
+    fourHours: 4 * HOUR_MS,
+    morning: nextMorning(now) - now,
+    none: null,
+  }[timer];
+  return ms && Math.ceil(ms / SECOND_MS);
+}
+
+/** To the minute, so that a server whose clock is a little behind does not turn 07:00 into 06:59. */
+export const dueMinute = (resumeAt: string) =>
+  Math.round(Date.parse(resumeAt) / MINUTE_MS) * MINUTE_MS;
+
+/** The choice that a due time shows by itself, whichever phone made it. */
+export function timerShownBy(resumeAt: string | null): OffTimer | undefined {
+  if (resumeAt === null) {
+    return 'none';
+  }
+  const due = dueMinute(resumeAt);
+  return nextMorning(due - 1) === due ? 'morning' : undefined;
+}
