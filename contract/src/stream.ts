@@ -11,6 +11,8 @@ export const STREAM_TIMING = {
   helloWithinMs: 10 * SECOND_MS,
   pingEveryMs: 45 * SECOND_MS,
   deadAfterMs: 100 * SECOND_MS,
+  /** How long the server waits for a phone that has stopped reading. */
+  drainWithinMs: 10 * SECOND_MS,
 } as const;
 
 export const STREAM_CLOSE = {
@@ -38,7 +40,7 @@ export interface Change {
 export type ServerFrame =
   /** Owed pushes follow, up to `lastSeq`; what comes after that is live. */
   | { type: 'ready'; user: User; lastSeq: number }
-  /** `more` says that the next frame of the same backlog follows at once. */
+  /** With `more`, the backlog goes on in the next frame, or ends with a ping. */
   | { type: 'changes'; changes: Change[]; tags: Tag[]; more: boolean }
   | { type: 'mode'; user: User }
   | { type: 'stale'; what: 'tags' | 'plans' }

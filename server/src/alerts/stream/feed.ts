@@ -25,6 +25,7 @@ export class Feed {
   private newestRevision = 0;
   private isCatchingUp = false;
   private isWokenAgain = false;
+  private hasPromisedMore = false;
 
   constructor(
     private readonly context: Context,
@@ -61,7 +62,8 @@ export class Feed {
     ) {
       this.sendChanges({ account, events, tags }, false);
       this.sentSeq = account.last_seq;
-    } else {
+    }
+    if (this.isBehind(account) || this.socket.isCongested) {
       this.wake();
     }
   }
@@ -148,6 +150,10 @@ export class Feed {
         tags: tags.map(toTag),
         more,
       });
+    } else if (this.hasPromisedMore && !more) {
+      // The rest of the backlog went with a removed tag. A ping ends the phone's wait.
+      this.socket.send({ type: 'ping' });
     }
+    this.hasPromisedMore = more;
   }
 }

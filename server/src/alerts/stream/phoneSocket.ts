@@ -1,6 +1,5 @@
 import {
   phoneFrameSchema,
-  SECOND_MS,
   type PhoneFrame,
   type ServerFrame,
 } from '@sensor-alert/contract';
@@ -16,7 +15,6 @@ export const CLOSE = {
 /** Above this, events wait in the database and not in memory. */
 const CONGESTED_BYTES = 64 * 1024;
 const MOST_BUFFERED_BYTES = 1024 * 1024;
-const DRAIN_WITHIN_MS = 10 * SECOND_MS;
 
 /** One WebSocket as frames, with bounds on what a slow or broken phone can cost. */
 export class PhoneSocket {
@@ -26,6 +24,7 @@ export class PhoneSocket {
   constructor(
     private readonly socket: WebSocket,
     private readonly log: Log,
+    private readonly drainWithinMs: number,
   ) {}
 
   get isOpen() {
@@ -60,7 +59,7 @@ export class PhoneSocket {
   /** Resolves when all that was sent has left, or the phone has been cut off for taking too long. */
   drained() {
     return new Promise<void>(resolve => {
-      const patience = setTimeout(() => this.cut(), DRAIN_WITHIN_MS);
+      const patience = setTimeout(() => this.cut(), this.drainWithinMs);
       // Writes finish in order, so this one's end marks that of all before it.
       this.socket.pong(undefined, undefined, () => {
         clearTimeout(patience);

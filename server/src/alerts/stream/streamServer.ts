@@ -79,7 +79,11 @@ export class StreamServer {
   }
 
   private readonly accept = (webSocket: WebSocket) => {
-    const socket = new PhoneSocket(webSocket, this.context.log);
+    const socket = new PhoneSocket(
+      webSocket,
+      this.context.log,
+      this.timing.drainWithinMs,
+    );
     const link: Link = { socket, hasGreeted: false, feed: null };
     this.links.add(link);
     // After an error the socket closes itself.
