@@ -141,6 +141,14 @@ test('a tray that cannot be listed still gets the alert', async () => {
   expect(titlesInTray()).toEqual(['Shed: OPEN']);
 });
 
+test('a tray that never answers counts as a failure to show', async () => {
+  trayDouble.beforeDisplay = () => new Promise(() => {});
+  const outcome = notifier.showPushes(movements('Shed', 1)).catch(String);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(await outcome).toMatch('did not answer');
+});
+
 test('a batch that fails part-way does not repeat what it showed', async () => {
   const batch = movements('Shed', 3);
   trayDouble.beforeDisplay = jest

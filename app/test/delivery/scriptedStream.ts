@@ -1,18 +1,7 @@
 import { composePush } from '@sensor-alert/contract';
 import { systemClock } from '../../src/services/push/deadline';
-import { oneAtATime } from '../../src/services/push/oneAtATime';
 import { createStreamGateway } from '../../src/services/push/streamGateway';
-
-export function memoryDisk() {
-  const values = new Map();
-  return {
-    read: async key => values.get(key) ?? null,
-    write: async (key, value) => {
-      values.set(key, value);
-    },
-    exclusively: oneAtATime(),
-  };
-}
+import { memoryDisk } from './memoryDisk';
 
 export function change(seq, id = `e${seq}`) {
   const event = {

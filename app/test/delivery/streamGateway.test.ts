@@ -1,11 +1,6 @@
 import { composeTestPush } from '@sensor-alert/contract';
-import {
-  change,
-  changes,
-  memoryDisk,
-  pass,
-  scriptedStream,
-} from './scriptedStream';
+import { memoryDisk } from './memoryDisk';
+import { change, changes, pass, scriptedStream } from './scriptedStream';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

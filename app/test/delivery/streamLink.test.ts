@@ -118,6 +118,7 @@ test('waking keeps a link that answers and replaces one that does not', async ()
 
   stream.gateway.wake();
   expect(await stream.nextAttempt()).toBe(3000);
+  expect(stream.state()).toBe('connecting');
 });
 
 test('4404 registers again, and other closes do not', async () => {

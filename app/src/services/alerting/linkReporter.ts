@@ -17,7 +17,7 @@ export function createLinkReporter(notifier: Notifier) {
     const [title, text] = listenerStatus(mode, link);
     if (shownStatus !== title + text) {
       shownStatus = title + text;
-      void listenerService()?.start(title, text);
+      listenerService()?.start(title, text);
     }
   }
 

@@ -2,8 +2,8 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 /** AlertListenerModule.kt. */
 interface ListenerModule {
-  /** Starts the foreground service, or changes its notification. False if Android refuses. */
-  start(title: string, text: string): Promise<boolean>;
+  /** Starts the foreground service, or changes its notification. */
+  start(title: string, text: string): void;
   stop(): void;
   /** Moves the next tick, which comes even while the phone sleeps. */
   tickIn(ms: number): void;

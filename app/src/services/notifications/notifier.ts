@@ -1,8 +1,20 @@
-import { quieterMode, type AlertMode } from '@sensor-alert/contract';
+import { quieterMode, SECOND_MS, type AlertMode } from '@sensor-alert/contract';
 import type { PushMessage } from '../push/PushGateway';
 import { noticesFor } from './pushNotices';
 import type { Notice, Tray } from './Tray';
 import { dispensable } from './trayLimit';
+
+const TRAY_PATIENCE_MS = 5 * SECOND_MS;
+
+/** A call that never answers would hold up every later alert, unnoticed. */
+const inTime = (call: Promise<void>) =>
+  new Promise<void>((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('The tray did not answer')),
+      TRAY_PATIENCE_MS,
+    );
+    call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 
 export type Notifier = ReturnType<typeof createNotifier>;
 
@@ -15,16 +27,15 @@ export function createNotifier(tray: Tray, currentMode: () => AlertMode) {
     if (currentMode() === 'OFF') {
       return;
     }
-    await tray.prepare();
-    await tray
-      .list()
-      .then(entries => tray.remove(dispensable(entries, notice)))
-      // A tray that cannot be tidied must not cost the alert.
-      .catch(() => {});
+    await inTime(tray.prepare());
+    // A tray that cannot be tidied must not cost the alert.
+    await inTime(
+      tray.list().then(entries => tray.remove(dispensable(entries, notice))),
+    ).catch(() => {});
     // Read after the last wait, since the mode may have changed during it.
     const mode = quieterMode(notice.mode, currentMode());
     if (mode !== 'OFF') {
-      await tray.show({ ...notice, mode });
+      await inTime(tray.show({ ...notice, mode }));
     }
   }
 

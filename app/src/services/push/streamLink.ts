@@ -126,12 +126,14 @@ export function createStreamLink(options: LinkOptions) {
     dial(attempt).catch(attempt.drop);
   }
 
+  function start() {
+    isRunning = true;
+    options.onState('connecting');
+    connect();
+  }
+
   return {
-    start() {
-      isRunning = true;
-      options.onState('connecting');
-      connect();
-    },
+    start,
     stop,
     /** Does what is due, for when JS timers are paused. */
     tick: deadline.check,
@@ -140,7 +142,7 @@ export function createStreamLink(options: LinkOptions) {
       deadline.check();
       failures = 0;
       if (current?.readyAt !== undefined) {
-        deadline.set(LINK_TIMING.probeWithinMs, connect);
+        deadline.set(LINK_TIMING.probeWithinMs, start);
         current.send({ type: 'ping' });
       } else if (isRunning) {
         connect();

@@ -1,0 +1,12 @@
+import { oneAtATime } from '../../src/services/push/oneAtATime';
+
+export function memoryDisk() {
+  const values = new Map();
+  return {
+    read: async key => values.get(key) ?? null,
+    async write(key, value) {
+      values.set(key, value);
+    },
+    exclusively: oneAtATime(),
+  };
+}

@@ -1,0 +1,37 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
+import { trayDouble } from '../support/notifeeDouble';
+import { phone, server, setUpPhoneTests } from '../support/phone';
+
+export const service = NativeModules.AlertListener;
+
+/** Each test gets an Android phone with an empty tray. */
+export function setUpDeliveryTests() {
+  setUpPhoneTests();
+  beforeEach(() => {
+    Platform.OS = 'android';
+    trayDouble.reset();
+    jest.clearAllMocks();
+  });
+}
+
+export async function signedInHome(mode = 'ALERT') {
+  const account = await server.createAccount();
+  const door = await account.fitTag('Back door');
+  await account.setMode(mode);
+  await phone.signIn(account);
+  return { account, door };
+}
+
+export const shownTitles = () => trayDouble.shown.map(({ title }) => title);
+
+export const untilShown = (...titles) =>
+  waitFor(() => expect(shownTitles()).toEqual(titles));
+
+export const returnToApp = () =>
+  act(async () => {
+    const { calls, results } = AppState.addEventListener.mock;
+    calls
+      .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
+      .forEach(([, listener]) => listener('active'));
+  });

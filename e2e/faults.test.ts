@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { faultRun } from './faults/faultRun';
+
+// The long run: KILLS=100 node --import tsx --test e2e/faults.test.ts
+const kills = Number(process.env.KILLS ?? 6);
+const seed = Number(process.env.SEED ?? 1);
+
+const NEVER = [
+  'reportsLost',
+  'reportsRecordedTwice',
+  'missed',
+  'shownTwice',
+  'shownInOff',
+  'shownTooLoud',
+  'shownOutOfOrder',
+];
+
+test(`every owed push is shown once through ${kills} crashes and bad links`, async t => {
+  const counts = await faultRun(t, { kills, seed });
+  t.diagnostic(JSON.stringify(counts));
+
+  assert.ok(counts.pushesShown > 0 && counts.eventsInOff > 0);
+  assert.deepEqual(
+    NEVER.map(name => [name, counts[name]]),
+    NEVER.map(name => [name, 0]),
+  );
+});
