@@ -63,6 +63,20 @@ export const see = (page: Page, text: string | RegExp) =>
     .first()
     .waitFor();
 
+export const modeButton = (page: Page, label: string) =>
+  page.getByRole('radio', { name: new RegExp(`^${label}:`) });
+
+/** Waits until that mode is highlighted and has no spinner. */
+export const settledOn = (page: Page, label: string) =>
+  modeButton(page, label)
+    .and(page.locator('[aria-checked=true]:not([aria-busy=true])'))
+    .waitFor();
+
+export async function pickMode(page: Page, label: string) {
+  await modeButton(page, label).click();
+  await settledOn(page, label);
+}
+
 /** Signs in through the form, and waits until the stream is live. */
 export async function signIn(
   page: Page,

@@ -28,16 +28,21 @@ export interface EventPages {
   loadMore(): void;
 }
 
-function belongs(event: TagEvent, { tagId, since, offPeriod }: EventFilter) {
-  return (
-    (!tagId || event.tagId === tagId) &&
-    (!since || event.occurredAt >= since) &&
-    (!offPeriod ||
-      (event.alertMode === 'OFF' &&
-        event.occurredAt >= offPeriod.startedAt &&
-        event.occurredAt <= (offPeriod.endedAt ?? event.occurredAt)))
-  );
-}
+const isInRange = (event: TagEvent, { tagId, since }: EventFilter) =>
+  (!tagId || event.tagId === tagId) && (!since || event.occurredAt >= since);
+
+/** A new event belongs to the period that is running, however old its reading. */
+const isLiveMatch = (event: TagEvent, { offPeriod, ...range }: EventFilter) =>
+  isInRange(event, range) &&
+  (!offPeriod || (event.alertMode === 'OFF' && !offPeriod.endedAt));
+
+/** A cached event does not name its period, so its time has to tell. */
+const isCachedMatch = (event: TagEvent, { offPeriod, ...range }: EventFilter) =>
+  isInRange(event, range) &&
+  (!offPeriod ||
+    (event.alertMode === 'OFF' &&
+      event.occurredAt >= offPeriod.startedAt &&
+      event.occurredAt <= (offPeriod.endedAt ?? event.occurredAt)));
 
 /** The server's history page by page, with live events on top. Offline, what the cache has. */
 export function useEventPages({
@@ -96,7 +101,7 @@ export function useEventPages({
         event =>
           held &&
           event.seq > held.seqBefore &&
-          belongs(event, { tagId, since, offPeriod }),
+          isLiveMatch(event, { tagId, since, offPeriod }),
       );
       return held && live.length > 0
         ? { ...held, events: mergeEvents(live, held.events) }
@@ -109,7 +114,9 @@ export function useEventPages({
       return mergeEvents(loaded.events);
     }
     return state === 'failed' || isOffline
-      ? cached.filter(event => belongs(event, { tagId, since, offPeriod }))
+      ? cached.filter(event =>
+          isCachedMatch(event, { tagId, since, offPeriod }),
+        )
       : [];
   }, [loaded, state, isOffline, cached, tagId, since, offPeriod]);
 

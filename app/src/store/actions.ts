@@ -33,7 +33,7 @@ export const householdRefreshed = createAction('household/refreshed', () =>
   withTime(undefined),
 );
 
-export const refreshFailed = createAction('household/refreshFailed');
+export const syncFailed = createAction('household/syncFailed');
 
 export const tagRemoved = createAction<string>('tags/removed');
 

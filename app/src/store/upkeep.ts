@@ -1,12 +1,13 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { SECOND_MS } from '@sensor-alert/contract';
-import { changesAccount, householdRestored, refreshFailed } from './actions';
+import { changesAccount, householdRestored, syncFailed } from './actions';
 import type { HouseholdState } from './reducer';
 import { refreshHousehold, refreshOffPeriods } from './thunks/refresh';
 import { sendLogOuts } from './thunks/session';
 import type { HouseholdDispatch, ThunkTools } from './types';
 
-const RETRY_MS = 10 * SECOND_MS;
+const FIRST_RETRY_MS = 2 * SECOND_MS;
+const LONGEST_RETRY_MS = 60 * SECOND_MS;
 const LOG_OUT_RETRY_MS = 30 * SECOND_MS;
 
 /** What the store does by itself to stay in step with the server. */
@@ -38,15 +39,22 @@ export function createUpkeep(tools: ThunkTools) {
     },
   });
 
+  let retryMs = FIRST_RETRY_MS;
   upkeep.startListening({
-    actionCreator: refreshFailed,
-    effect: async (_, { dispatch, getState, delay, cancelActiveListeners }) => {
+    actionCreator: syncFailed,
+    effect: async (
+      _,
+      { dispatch, getState, delay, pause, cancelActiveListeners },
+    ) => {
       cancelActiveListeners();
-      await delay(RETRY_MS);
+      await delay(retryMs);
       // With the link down, its return is what brings the next refresh.
       if (getState().link.state === 'connected') {
-        await dispatch(refreshHousehold());
+        retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
+        // Another failure cancels this run, so the wait stays long.
+        await pause(dispatch(refreshHousehold()));
       }
+      retryMs = FIRST_RETRY_MS;
     },
   });
 

@@ -12,7 +12,7 @@ import {
   formatDayInSentence,
   formatSpan,
 } from './time';
-import { countOf } from './words';
+import { countOf, timesOf } from './words';
 
 export interface RecapLine extends Omit<RecapTag, 'openAtEnd'> {
   isStillOpen: boolean;
@@ -51,7 +51,7 @@ export function describeRecapLine({
   eventCount,
 }: RecapLine) {
   if (openCount > 0) {
-    const times = openCount === 1 ? 'once' : `${openCount} times`;
+    const times = timesOf(openCount);
     return `Opened ${times}, for ${formatSpan(openMs)}${openCount > 1 ? ' in all' : ''}`;
   }
   return openMs > 0
@@ -82,5 +82,5 @@ export function describeRecaps(recaps: OffRecap[], today: number) {
   const [only] = recaps;
   return only && recaps.length === 1
     ? `${describePeriod(only, today)} · ${span}`
-    : `Off ${recaps.length} times, for ${span} in all`;
+    : `Off ${timesOf(recaps.length)}, for ${span} in all`;
 }

@@ -1,6 +1,9 @@
 export const countOf = (count: number, noun: string) =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+export const timesOf = (count: number) =>
+  ['once', 'twice'][count - 1] ?? `${count} times`;
+
 const NAMED_AT_MOST = 5;
 
 /** "A", "A and B", "A, B and C", "A, B, C, D and 9 more". */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -17,7 +17,7 @@ import {
   type Household,
 } from '../../src/store';
 import { keychainDouble, netInfoDouble } from './deviceDoubles';
-import { setAirplaneMode } from './radio';
+import { radio, setAirplaneMode } from './radio';
 import { startStandIn, type Account, type StandIn } from './standIn';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -63,7 +63,7 @@ export const phone = {
   /** Ends the app's process. Storage and keychain stay. */
   async quit() {
     if (running) {
-      cleanup();
+      await cleanupAsync();
       await running.flush();
       running.close();
       running = null;
@@ -112,6 +112,7 @@ export function setUpPhoneTests() {
   afterEach(async () => {
     await phone.quit();
     setNetwork(true);
+    radio.reset();
     keychainDouble.entries.clear();
     await AsyncStorage.clear();
     await server.clearFaults();

@@ -1,4 +1,4 @@
-import axios, { AxiosError } from 'axios';
+import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import WebSocket from 'ws';
 
 // The phone's own traffic, which airplane mode cuts. A test's `fetch` goes round it.
@@ -6,11 +6,34 @@ import WebSocket from 'ws';
 let isOff = false;
 const sockets = new Set<WebSocket>();
 
+const EARLY_TIMEOUT_MS = 500;
+
+const untouched = () => ({
+  sent: [] as InternalAxiosRequestConfig[],
+  /** Picks requests that give up early, so that a test need not wait out the 15 seconds. */
+  timesOutEarly: (_request: InternalAxiosRequestConfig) => false,
+});
+
+export const radio = {
+  ...untouched(),
+  reset() {
+    Object.assign(radio, untouched());
+  },
+};
+
 const sendRequest = axios.getAdapter('fetch');
-axios.defaults.adapter = config =>
-  isOff
-    ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK))
-    : sendRequest(config);
+axios.defaults.adapter = config => {
+  if (isOff) {
+    return Promise.reject(
+      new AxiosError('Network Error', AxiosError.ERR_NETWORK),
+    );
+  }
+  radio.sent.push(config);
+  const timeout = radio.timesOutEarly(config)
+    ? EARLY_TIMEOUT_MS
+    : config.timeout;
+  return sendRequest({ ...config, timeout });
+};
 
 class PhoneSocket extends WebSocket {
   constructor(url: string) {

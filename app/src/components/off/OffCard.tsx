@@ -34,7 +34,7 @@ export function OffCard({ user, off }: OffCardProps) {
     <Panel style={styles.card}>
       <View style={[styles.head, { backgroundColor: offFill }]}>
         <View style={styles.top}>
-          <View style={styles.row}>
+          <View style={[styles.row, styles.title]}>
             <Glyph name={MODE_LOOK.OFF.icon} color={onFill} />
             <AppText role="heading" variant="section" color={onFill}>
               Alerts are off
@@ -99,7 +99,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  back: { minHeight: size.touch, paddingHorizontal: space.md },
+  title: { flexGrow: 100 },
+  // Fills its line where a narrow screen puts it under the title.
+  back: { flexGrow: 1, minHeight: size.touch, paddingHorizontal: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
   body: { padding: space.base, paddingTop: space.md, gap: space.sm },

@@ -1,6 +1,6 @@
 import type { OffRecap } from '@sensor-alert/contract';
 import { highestSeq } from '../../utils/eventOrder';
-import { householdRefreshed, refreshFailed } from '../actions';
+import { householdRefreshed, syncFailed } from '../actions';
 import { findById } from '../sameContent';
 import { CACHED_EVENTS, eventsListed } from '../slices/events';
 import { isUnseen, offPeriodsListed } from '../slices/off';
@@ -22,7 +22,7 @@ const refresh =
       await dispatch(fetchAndStore);
       return true;
     } catch {
-      dispatch(refreshFailed());
+      dispatch(syncFailed());
       return false;
     }
   };

@@ -1,5 +1,5 @@
 import { isRefusal, toFailure, type RequestFailure } from '../../api';
-import { refreshFailed } from '../actions';
+import { syncFailed } from '../actions';
 import { findById } from '../sameContent';
 import { isHeldByConflict } from '../selectors';
 import {
@@ -53,7 +53,7 @@ export const replayWrites =
         } catch (error) {
           const failure = toFailure(error);
           if (!isRefusal(failure)) {
-            dispatch(refreshFailed());
+            dispatch(syncFailed());
             return;
           }
           const message = describeRefusal(write, failure);
