@@ -18,7 +18,9 @@ test('--help names each command, and --version the version', async () => {
 
 test('tag add provisions while the server runs, with a report URL that works', async t => {
   const server = await ServerProcess.start(t);
-  assert.match(server.output, /no tags yet.*tag add/s);
+  await until('the next step', () =>
+    /no tags yet.*tag add/s.test(server.output),
+  );
   const { stdout } = await server.cli([
     'tag',
     'add',

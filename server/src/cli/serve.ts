@@ -10,10 +10,11 @@ export async function serve() {
   assertSafeToServe(settings);
   const log = createLog();
   const database = await Database.open(settings, log);
+  const isEmpty = !(await hasTags(database));
   const server = await runServer({ settings, database, log });
 
   say(`Sensor Alert is listening on ${server.url}`);
-  if (!(await hasTags(database))) {
+  if (isEmpty) {
     say(
       'There are no tags yet. Create an account at that address, then in another terminal run one of:',
       `  ${commandPrefix} tag simulate   for a virtual tag that you open and close by typing`,
