@@ -1,9 +1,76 @@
-import { AppText, ScreenFrame } from '../../components/common';
+import { LIMIT_MESSAGES, LIMITS } from '@sensor-alert/contract';
+import {
+  ActionButton,
+  Banner,
+  FormFailure,
+  FormField,
+  ScreenFrame,
+  showToast,
+} from '../../components/common';
+import { ScanLabelButton } from '../../components/tags/ScanLabelButton';
+import { SensorTypeField } from '../../components/tags/SensorTypeField';
+import { useClaimForm } from '../../components/tags/useClaimForm';
+import type { ScreenProps } from '../../navigation/types';
+import { useHouseholdState } from '../../store';
 
-export function AddTagScreen() {
+export function AddTagScreen({ navigation }: ScreenProps<'AddTag'>) {
+  const isFull = useHouseholdState(
+    state => state.tags.items.length >= LIMITS.tagsPerAccount,
+  );
+  const { control, submit, busy, failure, lookup, lookUp, setFocus, setValue } =
+    useClaimForm(name => {
+      showToast('success', `${name} added`);
+      if (navigation.isFocused()) {
+        navigation.popTo('Tabs', { screen: 'Devices' });
+      }
+    });
+
+  function takeScan(tagId: string) {
+    setValue('id', tagId, { shouldDirty: true });
+    void lookUp();
+  }
+
   return (
     <ScreenFrame>
-      <AppText>AddTag</AppText>
+      {isFull && !busy && (
+        <Banner
+          tone="warning"
+          icon="info-outline"
+          title={LIMIT_MESSAGES.tags}
+          detail="Remove a tag before you add another."
+        />
+      )}
+      <FormField
+        control={control}
+        name="id"
+        label="Tag ID"
+        hint="It is on the tag’s label"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('name')}
+        onBlur={lookUp}
+        accessory={<ScanLabelButton onScanned={takeScan} />}
+      />
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        hint="Alerts use this name, as in “Back door: OPEN”"
+        autoComplete="off"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <SensorTypeField lookup={lookup} />
+      <FormFailure message={failure} />
+      <ActionButton
+        label="Add this tag"
+        busy={busy}
+        disabled={isFull}
+        onPress={submit}
+      />
     </ScreenFrame>
   );
 }

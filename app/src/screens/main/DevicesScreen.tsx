@@ -1,9 +1,63 @@
-import { AppText, ScreenFrame } from '../../components/common';
+import { useNavigation } from '@react-navigation/native';
+import type { Tag } from '@sensor-alert/contract';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import {
+  ADD_BUTTON_CLEARANCE,
+  AddButton,
+  EmptyNotice,
+  ScreenFrame,
+} from '../../components/common';
+import { TagCard } from '../../components/tags/TagCard';
+import { TagsPending } from '../../components/tags/TagsPending';
+import { useOrphanPhotoSweep } from '../../components/tags/useTagPhoto';
+import { useTagRefresh } from '../../components/tags/useTagRefresh';
+import { selectTags, useHouseholdState } from '../../store';
+import { space } from '../../theme';
+
+const renderTag: ListRenderItem<Tag> = ({ item }) => <TagCard tag={item} />;
 
 export function DevicesScreen() {
+  const navigation = useNavigation();
+  const tags = useHouseholdState(selectTags);
+  const isLoaded = useHouseholdState(state => state.tags.loaded);
+  const refreshControl = useTagRefresh();
+  useOrphanPhotoSweep();
+  const add = {
+    label: 'Add tag',
+    onPress: () => navigation.navigate('AddTag'),
+  };
+
   return (
-    <ScreenFrame>
-      <AppText>Devices</AppText>
+    <ScreenFrame scroll={false}>
+      <FlatList
+        testID="tag-list"
+        data={tags}
+        renderItem={renderTag}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          isLoaded ? (
+            <EmptyNotice
+              icon="sensors"
+              title="No tags yet"
+              detail="Fit a tag to a door or window, then add it with the ID on its label."
+              action={add}
+            />
+          ) : (
+            <TagsPending />
+          )
+        }
+      />
+      {tags.length > 0 && <AddButton {...add} />}
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    gap: space.sm,
+    padding: space.base,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
+});

@@ -1,0 +1,2 @@
+/** In a browser the ID is typed. */
+export const ScanLabelButton = () => null;

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS, type Tag } from '@sensor-alert/contract';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { renameTag, useHouseholdDispatch } from '../../store';
+import { space } from '../../theme';
+import { MenuRow, NameSheet, Panel, showFailure } from '../common';
+import { PhotoSheet } from './PhotoSheet';
+import { RemoveTagDialog } from './RemoveTagDialog';
+import { usePhotoChange } from './useTagPhoto';
+
+interface TagActionsProps {
+  tag: Tag;
+  hasPhoto: boolean;
+}
+
+export function TagActions({ tag, hasPhoto }: TagActionsProps) {
+  const dispatch = useHouseholdDispatch();
+  const navigation = useNavigation();
+  const changePhoto = usePhotoChange(tag.id);
+  const [task, setTask] = useState<'rename' | 'photo' | 'remove' | null>(null);
+  const close = () => setTask(null);
+
+  function rename(name: string) {
+    if (name !== tag.name) {
+      void dispatch(renameTag(tag.id, name));
+    }
+    close();
+  }
+
+  const removePhoto = () =>
+    changePhoto(null).catch(error =>
+      showFailure('Could not remove the photo', error),
+    );
+
+  return (
+    <Panel style={styles.menu}>
+      <MenuRow
+        icon="history"
+        label="View history"
+        leadsOn
+        onPress={() => navigation.navigate('TagHistory', { tagId: tag.id })}
+      />
+      <MenuRow icon="edit" label="Rename" onPress={() => setTask('rename')} />
+      <MenuRow
+        icon="photo-camera"
+        label="Change photo"
+        onPress={() => setTask('photo')}
+      />
+      {hasPhoto && (
+        <MenuRow icon="hide-image" label="Remove photo" onPress={removePhoto} />
+      )}
+      <MenuRow
+        icon="delete-outline"
+        label="Remove tag"
+        destructive
+        onPress={() => setTask('remove')}
+      />
+
+      {task === 'rename' && (
+        <NameSheet
+          title="Rename tag"
+          submitLabel="Save"
+          maxLength={LIMITS.tagNameLength}
+          initialName={tag.name}
+          onSubmit={rename}
+          onClose={close}
+        />
+      )}
+      {task === 'photo' && <PhotoSheet tagId={tag.id} onClose={close} />}
+      {task === 'remove' && (
+        <RemoveTagDialog
+          tag={tag}
+          onRemoved={() => navigation.isFocused() && navigation.goBack()}
+          onClose={close}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ menu: { paddingVertical: space.xs } });

@@ -1,0 +1,60 @@
+import type { Tag } from '@sensor-alert/contract';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday } from '../../hooks/useToday';
+import { openTag } from '../../navigation/openTag';
+import { space, usePalette } from '../../theme';
+import { AppText, Panel, StatusIcon, Tappable } from '../common';
+import { sensorLook } from './sensorTypes';
+import { changeInWords, statusInWords } from './statusWords';
+import { TagPicture } from './TagPicture';
+import { useTagPhoto } from './useTagPhoto';
+
+interface TagCardProps {
+  tag: Tag;
+}
+
+export const TagCard = memo(function TagCardView({ tag }: TagCardProps) {
+  const tone = usePalette().status[tag.status];
+  const photoUri = useTagPhoto(tag.id);
+  const sensor = sensorLook(tag.sensorType).label;
+  const status = statusInWords(tag);
+  const change = changeInWords(tag, useToday());
+
+  return (
+    <Tappable
+      aria-label={[tag.name, status, change, sensor].join(', ')}
+      onPress={() => openTag(tag.id)}
+    >
+      <Panel stripe={tone.mark} style={styles.card}>
+        <TagPicture tag={tag} photoUri={photoUri} />
+        <View style={styles.words}>
+          <AppText variant="cardTitle">{tag.name}</AppText>
+          <AppText variant="secondary" muted>
+            {sensor}
+          </AppText>
+          <View style={styles.status}>
+            <AppText variant="label" color={tone.text}>
+              {status}
+            </AppText>
+            <AppText variant="secondary" muted>
+              {change}
+            </AppText>
+          </View>
+        </View>
+        <StatusIcon status={tag.status} />
+      </Panel>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+});

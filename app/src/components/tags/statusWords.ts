@@ -1,0 +1,18 @@
+import type { Tag } from '@sensor-alert/contract';
+import { STATUS_LOOK } from '../../theme';
+import { formatMoment } from '../../utils/time';
+
+/** Amber and grey hide the contact, which is still what a person wants to know. */
+export function statusInWords({ status, contact }: Tag) {
+  const { label } = STATUS_LOOK[status];
+  if (!contact || contact === status) {
+    return label;
+  }
+  const position = STATUS_LOOK[contact].label.toLowerCase();
+  return `${label}, ${status === 'OFFLINE' ? 'was ' : ''}${position}`;
+}
+
+export const changeInWords = ({ statusChangedAt }: Tag, today: number) =>
+  statusChangedAt
+    ? `since ${formatMoment(statusChangedAt, today)}`
+    : 'no change yet';

@@ -1,0 +1,56 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readDir,
+  unlink,
+} from 'react-native-fs';
+import type { PhotoShelf } from './PhotoShelf';
+
+const folderName = (id: string) =>
+  id.replace(/[^a-z\d-]/gi, odd => `_${odd.charCodeAt(0)}_`);
+
+const entriesOf = async (folder: string) =>
+  (await exists(folder)) ? readDir(folder) : [];
+
+const savedAt = ({ name }: { name: string }) => parseInt(name, 10);
+
+/**
+ * Files at tag-photos/ACCOUNT/TAG/TIME.jpg. No path is ever stored, because iOS
+ * moves the app's folder at each update.
+ */
+export function shelfOf(accountId: string): PhotoShelf {
+  const shelf = `${DocumentDirectoryPath}/tag-photos/${folderName(accountId)}`;
+  const folderOf = (tagId: string) => `${shelf}/${folderName(tagId)}`;
+
+  return {
+    async find(tagId) {
+      const files = await entriesOf(folderOf(tagId));
+      const [newest] = files.sort((a, b) => savedAt(b) - savedAt(a));
+      return newest ? `file://${newest.path}` : null;
+    },
+
+    async put(tagId, pickedUri) {
+      const folder = folderOf(tagId);
+      await mkdir(folder);
+      const replaced = await readDir(folder);
+      await moveFile(pickedUri, `${folder}/${Date.now()}.jpg`);
+      await Promise.all(replaced.map(({ path }) => unlink(path)));
+    },
+
+    async remove(tagId) {
+      if (await exists(folderOf(tagId))) {
+        await unlink(folderOf(tagId));
+      }
+    },
+
+    async keepOnly(tagIds) {
+      const kept = tagIds.map(folderName);
+      const orphans = (await entriesOf(shelf)).filter(
+        ({ name }) => !kept.includes(name),
+      );
+      await Promise.all(orphans.map(({ path }) => unlink(path)));
+    },
+  };
+}
