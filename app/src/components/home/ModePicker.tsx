@@ -6,6 +6,7 @@ import { useModeChange } from '../../hooks/useModeChange';
 import { selectIsLive, useHouseholdState } from '../../store';
 import { size, space, usePalette } from '../../theme';
 import { AppText, Glyph, ToneBadge } from '../common';
+import { DeliveryNote } from '../delivery/DeliveryNote';
 import { ModeButton } from './ModeButton';
 import { SectionHead } from './SectionHead';
 import { TestAlertButton } from './TestAlertButton';
@@ -27,28 +28,30 @@ export function ModePicker() {
   }
 
   return (
-    <View>
-      <SectionHead title="Alert mode">
-        {networkUp ? (
-          confirmed && confirmed !== 'OFF' && <TestAlertButton />
-        ) : (
-          <ToneBadge
-            tone={palette.warning}
-            icon="cloud-off"
-            label={NEEDS_CONNECTION}
-          />
-        )}
-      </SectionHead>
-      <View role="radiogroup" aria-label="Alert mode" style={styles.grid}>
-        {ALERT_MODES.map(mode => (
-          <ModeButton
-            key={mode}
-            mode={mode}
-            isHighlighted={mode === highlighted}
-            isSaving={mode === requested}
-            onPress={() => pick(mode)}
-          />
-        ))}
+    <View style={styles.picker}>
+      <View>
+        <SectionHead title="Alert mode">
+          {networkUp ? (
+            confirmed && confirmed !== 'OFF' && <TestAlertButton />
+          ) : (
+            <ToneBadge
+              tone={palette.warning}
+              icon="cloud-off"
+              label={NEEDS_CONNECTION}
+            />
+          )}
+        </SectionHead>
+        <View role="radiogroup" aria-label="Alert mode" style={styles.grid}>
+          {ALERT_MODES.map(mode => (
+            <ModeButton
+              key={mode}
+              mode={mode}
+              isHighlighted={mode === highlighted}
+              isSaving={mode === requested}
+              onPress={() => pick(mode)}
+            />
+          ))}
+        </View>
       </View>
       {highlighted === 'ALERT' && (
         <View style={styles.note}>
@@ -58,12 +61,14 @@ export function ModePicker() {
           </AppText>
         </View>
       )}
+      {highlighted !== 'OFF' && <DeliveryNote />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  picker: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  note: { flexDirection: 'row', gap: space.xs, marginTop: space.md },
+  note: { flexDirection: 'row', gap: space.sm },
   noteText: { flex: 1 },
 });

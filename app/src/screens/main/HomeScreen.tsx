@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MenuRow, Panel, ScreenFrame } from '../../components/common';
 import { DeliveryBanner } from '../../components/delivery/DeliveryBanner';
-import { DeliveryNote } from '../../components/delivery/DeliveryNote';
 import { CountsCard } from '../../components/home/CountsCard';
 import { ModePicker } from '../../components/home/ModePicker';
 import { PlanConflictBanner } from '../../components/home/PlanConflictBanner';
@@ -30,7 +29,6 @@ export function HomeScreen() {
           onPress={() => navigation.navigate('OffPeriods')}
         />
       </Panel>
-      <DeliveryNote />
     </ScreenFrame>
   );
 }

@@ -82,11 +82,20 @@ export const pendingWritesSlice = createSlice({
         write.inConflict = true;
       }
     },
-    myPlanKept(state, { payload: planId }: PayloadAction<string>) {
-      const saves = state.queue.filter(write => savesPlan(write, planId));
+    /** The latest save goes again, as an edit of the server's version. */
+    myPlanKept(
+      state,
+      { payload }: PayloadAction<{ planId: string; version: number }>,
+    ) {
+      const saves = state.queue.filter(write =>
+        savesPlan(write, payload.planId),
+      );
       const latest = saves.pop();
       drop(state, write => saves.includes(write));
-      delete latest?.inConflict;
+      if (latest?.op === 'savePlan') {
+        latest.inConflict = false;
+        latest.payload.draft.version = payload.version;
+      }
     },
     serverPlanKept(state, { payload: planId }: PayloadAction<string>) {
       drop(state, write => savesPlan(write, planId));

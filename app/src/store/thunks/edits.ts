@@ -120,7 +120,7 @@ export const resolvePlanConflict =
       dispatch(
         versionsOwned({ planId, from: mine.version, to: theirs.version }),
       );
-      dispatch(myPlanKept(planId));
+      dispatch(myPlanKept({ planId, version: theirs.version }));
     } else {
       dispatch(serverPlanKept(planId));
     }
