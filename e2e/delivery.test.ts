@@ -93,7 +93,10 @@ test('two tabs ring once, and the one that is left carries on', async () => {
   await openTab(second, 'Home');
 
   const rings = [];
-  const ring = title => (rings.push(title, ALARM), untilHeard(...rings));
+  const ring = title => {
+    rings.push(title, ALARM);
+    return untilHeard(...rings);
+  };
   await door.open();
   await ring('Back door: OPEN');
   await tap(page, /Send a test/);

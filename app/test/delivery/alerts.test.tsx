@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { navigator } from '../../src/navigation/openTag';
 import { logOut, userReceived } from '../../src/store';
@@ -19,11 +19,14 @@ const lastChannel = () =>
 
 const untilIconIs = status =>
   waitFor(() =>
-    expect(screen.getByTestId('status-icon', HIDDEN_TOO)).toHaveStyle({
+    expect(
+      within(screen.getByRole('button', { name: /^Back door/ })).getByTestId(
+        'status-icon',
+      ),
+    ).toHaveStyle({
       backgroundColor: palettes.light.status[status].mark,
     }),
   );
-const HIDDEN_TOO = { includeHiddenElements: true };
 
 test('acceptance 3: in Alert an opening rings the alarm, and the icon turns red', async () => {
   const { door } = await signedInHome('ALERT');
@@ -101,7 +104,7 @@ test('a push whose acknowledgement was lost is not shown again', async () => {
     .fn()
     .mockImplementationOnce(server.dropStreams);
   await door.open();
-  await waitFor(() => expect(phone.state.link.state).not.toBe('connected'));
+  await untilShown('Back door: OPEN');
   await door.close();
 
   await untilShown('Back door: OPEN', 'Back door: CLOSED');

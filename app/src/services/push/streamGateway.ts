@@ -77,7 +77,7 @@ export function createStreamGateway(
     } else if (frame.type === 'mode' && frame.user.alertMode === 'OFF') {
       inbox?.withdraw();
     } else if (frame.type === 'ping') {
-      // A backlog whose last frame never came must not wait for the next change.
+      // It also closes a backlog whose last frame turned out to be empty.
       inbox?.add([], false);
     } else if (frame.type === 'test') {
       showTestOnce(disk, frame, handler).catch(connection.drop);
