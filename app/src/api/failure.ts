@@ -1,7 +1,7 @@
 import { problemSchema, type Problem } from '@sensor-alert/contract';
 import { isAxiosError } from 'axios';
 
-export const NO_CONNECTION = 'No connection';
+const NO_CONNECTION = 'No connection';
 export const NEEDS_CONNECTION = 'Needs connection';
 
 /** A request that did not succeed. Its message is fit to show. */

@@ -3,7 +3,7 @@ export * from './hooks';
 export * from './household';
 export type { HouseholdState } from './reducer';
 export * from './selectors';
-export { linkChanged, type LinkState } from './slices/link';
+export { linkChanged } from './slices/link';
 export { recapDismissed } from './slices/off';
 export { refusalsRead, type PlanDraft } from './slices/pendingWrites';
 export { serverChosen, userReceived, userRestated } from './slices/session';

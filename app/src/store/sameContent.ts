@@ -1,4 +1,4 @@
-export const hasSameContent = (first: unknown, second: unknown) =>
+const hasSameContent = (first: unknown, second: unknown) =>
   JSON.stringify(first) === JSON.stringify(second);
 
 /** Keeps the object that is already held where nothing differs, so its row does not redraw. */

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, size, space, usePalette } from '../../theme';
+import { radius, space, usePalette } from '../../theme';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -21,7 +21,7 @@ export function FilterPills<Value>({
   onSelect,
 }: FilterPillsProps<Value>) {
   const palette = usePalette();
-  const minWidth = columns ? (`${90 / columns}%` as const) : size.touch;
+  const flexBasis = columns ? (`${90 / columns}%` as const) : 'auto';
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -33,10 +33,11 @@ export function FilterPills<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={[styles.pill, { backgroundColor: fill, minWidth }]}
+            style={[styles.pill, { backgroundColor: fill, flexBasis }]}
           >
             <AppText
               variant="label"
+              style={styles.label}
               color={isSelected ? palette.onFill : palette.neutral.text}
             >
               {option.label}
@@ -50,11 +51,12 @@ export function FilterPills<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  label: { textAlign: 'center' },
   pill: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.pill,
   },
 });

@@ -61,7 +61,7 @@ export function ModePicker() {
           </AppText>
         </View>
       )}
-      {highlighted !== 'OFF' && <DeliveryNote />}
+      {highlighted && highlighted !== 'OFF' && <DeliveryNote />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionStarted } from '../actions';
 
-export type LinkState = 'connecting' | 'connected' | 'lost';
+type LinkState = 'connecting' | 'connected' | 'lost';
 
 const initialState = {
   state: 'connecting' as LinkState,
