@@ -6,7 +6,6 @@ import {
   distanceToSegment,
   farCorner,
   snap,
-  type Box,
   type Point,
   type Size,
 } from './geometry';
@@ -29,6 +28,15 @@ const pointsOf = ({ shapes, placements }: Drawing): Point[] => [
   ...placements,
 ];
 
+export const isBlank = ({ shapes, placements }: Drawing) =>
+  shapes.length + placements.length === 0;
+
+/** Shapes are only ever added and erased, so their IDs tell them apart. */
+export const isSameDrawing = (a: Drawing, b: Drawing) =>
+  a.shapes.length === b.shapes.length &&
+  a.shapes.every(({ id }, index) => id === b.shapes[index]?.id) &&
+  JSON.stringify(a.placements) === JSON.stringify(b.placements);
+
 /** The sheet, and whatever another client of the API has put beside it. */
 export const extentOf = (plan: Drawing & Size) =>
   boxAround([
@@ -38,10 +46,8 @@ export const extentOf = (plan: Drawing & Size) =>
   ]);
 
 /** The part that is drawn on, or the whole of an empty sheet. */
-export function usedPartOf(plan: Drawing & Size): Box {
-  const points = pointsOf(plan);
-  return points.length > 0 ? boxAround(points) : extentOf(plan);
-}
+export const usedPartOf = (plan: Drawing & Size) =>
+  isBlank(plan) ? extentOf(plan) : boxAround(pointsOf(plan));
 
 export function outlineBetween(
   kind: Shape['kind'],

@@ -2,7 +2,7 @@ import type { FloorPlan, Placement } from '@sensor-alert/contract';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 import { fitted, seenBy } from '../../plans/camera';
-import { usedPartOf } from '../../plans/drawing';
+import { isBlank, usedPartOf } from '../../plans/drawing';
 import { patchOf } from '../../plans/patch';
 import { selectTag, useHouseholdState } from '../../store';
 import { radius, space, usePalette } from '../../theme';
@@ -33,7 +33,7 @@ export function PlanThumbnail({ plan }: PlanThumbnailProps) {
   const { zoom } = camera;
   return (
     <View style={[styles.frame, { backgroundColor: page }]}>
-      {plan.shapes.length + plan.placements.length === 0 ? (
+      {isBlank(plan) ? (
         <Glyph name="grid-on" color={fieldLine} />
       ) : (
         <PatchSvg patch={patchOf(seenBy(camera), zoom)}>

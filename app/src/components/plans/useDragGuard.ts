@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+export type DragGuard = ReturnType<typeof createDragGuard>;
+
 function createDragGuard() {
   let isDragging = false;
   return {
