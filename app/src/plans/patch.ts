@@ -20,7 +20,7 @@ const RESERVE = 160;
 /** Points beyond the plan's edge, for line ends and the tags on it. */
 const FRINGE = 24;
 /** A patch stretched further than this looks blurred. */
-const MAX_STRETCH = 1.6;
+const MAX_STRETCH = 2;
 
 export const patchOf = ({ x, y, width, height }: Box, zoom: number): Patch => ({
   origin: { x, y },
@@ -63,9 +63,9 @@ export const offsetIn = ({ origin, zoom }: Patch, point: Point) => ({
 export function transformOf(patch: Patch, camera: Camera) {
   const scale = camera.zoom / patch.zoom;
   const corner = toScreen(camera, patch.origin);
-  return [
-    { translateX: corner.x + (patch.width * (scale - 1)) / 2 },
-    { translateY: corner.y + (patch.height * (scale - 1)) / 2 },
-    { scale },
-  ] as const;
+  return {
+    x: corner.x + (patch.width * (scale - 1)) / 2,
+    y: corner.y + (patch.height * (scale - 1)) / 2,
+    scale,
+  };
 }

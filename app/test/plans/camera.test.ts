@@ -73,15 +73,12 @@ test('at any zoom, Android’s bitmap is whole points and near the viewport’s 
 
 test('the moved and stretched patch shows each point where a finger finds it', () =>
   holds(shot, pointWithin(0, 200), ({ camera, patch }, point) => {
-    const [{ translateX }, { translateY }, { scale }] = transformOf(
-      patch,
-      camera,
-    );
+    const { x, y, scale } = transformOf(patch, camera);
     const { left, top } = offsetIn(patch, point);
     const [midX, midY] = [patch.width / 2, patch.height / 2];
     const shown = {
-      x: translateX + midX + (left - midX) * scale,
-      y: translateY + midY + (top - midY) * scale,
+      x: x + midX + (left - midX) * scale,
+      y: y + midY + (top - midY) * scale,
     };
     expect(distance(shown, toScreen(camera, point))).toBeCloseTo(0);
   }));

@@ -5,52 +5,55 @@ import { offsetIn, type Patch } from '../../plans/patch';
 import { size } from '../../theme';
 import { TagDisc, TagLabel, type TagActions } from './TagMarker';
 
-interface PinProps extends Placement, TagActions {
-  patch: Patch;
-  part: 'label' | 'disc';
-}
-
-const Pin = memo(function PinAt({
-  patch,
-  part,
-  tagId,
-  x,
-  y,
-  ...actions
-}: PinProps) {
-  const isPressable = part === 'disc' && actions.onOpen;
-  return (
-    <View
-      style={[
-        styles.pin,
-        !isPressable && styles.inert,
-        offsetIn(patch, { x, y }),
-      ]}
-    >
-      {part === 'label' ? (
-        <TagLabel tagId={tagId} />
-      ) : (
-        <TagDisc tagId={tagId} {...actions} />
-      )}
-    </View>
-  );
-});
-
-interface PlacedTagsProps extends TagActions {
-  patch: Patch;
+interface PinsProps extends TagActions {
   placements: Placement[];
+  zoom: number;
 }
 
 /** All labels go under all discs, so that no name hides an open door. */
-export function PlacedTags({ placements, ...shared }: PlacedTagsProps) {
-  return (['label', 'disc'] as const).map(part =>
-    placements.map(placement => (
-      <Pin key={placement.tagId} part={part} {...placement} {...shared} />
-    )),
+const Pins = memo(function LabelsAndDiscs({
+  placements,
+  zoom,
+  ...actions
+}: PinsProps) {
+  const at = ({ x, y }: Placement) => [
+    styles.pin,
+    { left: x * zoom, top: y * zoom },
+  ];
+  return (
+    <>
+      {placements.map(each => (
+        <View key={each.tagId} style={[at(each), styles.inert]}>
+          <TagLabel tagId={each.tagId} />
+        </View>
+      ))}
+      {placements.map(each => (
+        <View
+          key={each.tagId}
+          style={[at(each), !actions.onOpen && styles.inert]}
+        >
+          <TagDisc tagId={each.tagId} {...actions} />
+        </View>
+      ))}
+    </>
+  );
+});
+
+interface PlacedTagsProps extends Omit<PinsProps, 'zoom'> {
+  patch: Patch;
+}
+
+/** Measured from the sheet's corner, so that a new patch at the same zoom moves only this view. */
+export function PlacedTags({ patch, ...pins }: PlacedTagsProps) {
+  return (
+    <View style={[styles.corner, offsetIn(patch, { x: 0, y: 0 })]}>
+      <Pins zoom={patch.zoom} {...pins} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  corner: { position: 'absolute' },
   pin: {
     position: 'absolute',
     width: size.touch,

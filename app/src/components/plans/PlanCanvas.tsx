@@ -5,11 +5,17 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { CameraRig } from '../../plans/cameraRig';
 import type { Box, Size } from '../../plans/geometry';
 import { transformOf, type Patch } from '../../plans/patch';
+import { ownLayer } from './ownLayer';
 import { useCanvasGestures, type Hand } from './useCanvasGestures';
 import type { DragGuard } from './useDragGuard';
 
@@ -27,7 +33,13 @@ function MovingLayer({ rig, children }: MovingLayerProps) {
     return null;
   }
   const { width, height } = shot.patch;
-  const transform = transformOf(shot.patch, shot.camera);
+  const { x, y, scale } = transformOf(shot.patch, shot.camera);
+  // Between two pixels, names and thin lines would blur.
+  const transform = [
+    { translateX: PixelRatio.roundToNearestPixel(x) },
+    { translateY: PixelRatio.roundToNearestPixel(y) },
+    { scale },
+  ];
   return (
     <View style={[styles.layer, { width, height, transform }]}>{content}</View>
   );
@@ -85,11 +97,10 @@ export function PlanCanvas({
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
   layer: {
+    ...ownLayer,
     position: 'absolute',
     left: 0,
     top: 0,
     pointerEvents: 'box-none',
-    // Makes a browser keep the layer as a texture, and not paint it at each frame.
-    backfaceVisibility: 'hidden',
   },
 });

@@ -1,20 +1,16 @@
 import type { FloorPlan } from '@sensor-alert/contract';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { createCameraRig } from '../../plans/cameraRig';
-import { extentOf, isBlank } from '../../plans/drawing';
-import { space, usePalette } from '../../theme';
+import { isBlank } from '../../plans/drawing';
+import { usePalette } from '../../theme';
 import { GlyphButton } from '../common';
+import { EditorCanvas } from './EditorCanvas';
 import { LeaveWarning } from './LeaveWarning';
-import { PlacedTags } from './PlacedTags';
-import { PlanCanvas } from './PlanCanvas';
 import { PlanNotice } from './PlanNotice';
-import { PlanSheet } from './PlanSheet';
-import { Sketch } from './Sketch';
 import { ToolBar, type Tool } from './ToolBar';
 import { UnplacedTagSheet } from './UnplacedTagSheet';
 import { useDraft } from './useDraft';
 import { useDraftSaving } from './useDraftSaving';
-import { useHand } from './useHand';
 import { useHeaderAction } from './useHeaderAction';
 import { ZoomBar } from './ZoomBar';
 
@@ -35,7 +31,6 @@ interface PlanEditorProps {
 export function PlanEditor({ plan, isDeleted, onDone }: PlanEditorProps) {
   const { text } = usePalette();
   const [rig] = useState(createCameraRig);
-  const extent = useMemo(() => extentOf(plan), [plan]);
   const draft = useDraft(plan);
   const { save, isSaving } = useDraftSaving(plan, isDeleted, draft);
   const [tool, setTool] = useState<Exclude<Tool, 'TAG'>>(
@@ -44,14 +39,6 @@ export function PlanEditor({ plan, isDeleted, onDone }: PlanEditorProps) {
   const [isPicking, setPicking] = useState(false);
   const [pickedId, setPickedId] = useState<string | null>(null);
   const picked = draft.unplacedTags.find(({ id }) => id === pickedId);
-  const { hand, sketch, placements, unplace } = useHand(
-    draft,
-    plan,
-    tool,
-    picked && { tagId: picked.id, onPlaced: () => setPickedId(null) },
-  );
-  const { width, height } = plan;
-  const { shapes } = draft.drawing;
 
   async function finish() {
     const planId = draft.isChanged || isDeleted ? await save() : plan.id;
@@ -100,19 +87,15 @@ export function PlanEditor({ plan, isDeleted, onDone }: PlanEditorProps) {
           onPress={draft.redo}
         />
       </ZoomBar>
-      <PlanCanvas
-        {...{ rig, hand, extent }}
-        subject={extent}
-        margin={space.base}
-      >
-        {patch => (
-          <>
-            <PlanSheet {...{ patch, width, height, shapes }} />
-            {sketch && <Sketch patch={patch} outline={sketch} />}
-            <PlacedTags {...{ patch, placements }} onUnplace={unplace} />
-          </>
-        )}
-      </PlanCanvas>
+      <EditorCanvas
+        plan={plan}
+        rig={rig}
+        draft={draft}
+        tool={tool}
+        placing={
+          picked && { tagId: picked.id, onPlaced: () => setPickedId(null) }
+        }
+      />
       <ToolBar
         selected={picked ? 'TAG' : tool}
         hint={picked ? `Tap where “${picked.name}” is fitted.` : HINTS[tool]}

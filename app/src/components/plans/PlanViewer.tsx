@@ -63,8 +63,17 @@ export function PlanViewer({ plan, onEdit }: PlanViewerProps) {
           >
             {patch => (
               <>
-                <PlanSheet {...{ patch, width, height, shapes }} />
-                <PlacedTags {...{ patch, placements }} onOpen={openTag} />
+                <PlanSheet
+                  patch={patch}
+                  width={width}
+                  height={height}
+                  shapes={shapes}
+                />
+                <PlacedTags
+                  patch={patch}
+                  placements={placements}
+                  onOpen={openTag}
+                />
               </>
             )}
           </PlanCanvas>

@@ -3,6 +3,7 @@ import { endsOf, type Outline } from '../../plans/drawing';
 import { boxAround, grown } from '../../plans/geometry';
 import { offsetIn, patchOf, type Patch } from '../../plans/patch';
 import { space } from '../../theme';
+import { ownLayer } from './ownLayer';
 import { PatchSvg } from './PatchSvg';
 import { ShapeLines } from './ShapeLines';
 
@@ -16,7 +17,7 @@ export function Sketch({ patch, outline }: SketchProps) {
   const { zoom } = patch;
   const box = grown(boxAround(endsOf(outline)), space.sm / zoom);
   return (
-    <View style={[styles.sketch, offsetIn(patch, box)]}>
+    <View style={[styles.sketch, ownLayer, offsetIn(patch, box)]}>
       <PatchSvg patch={patchOf(box, zoom)}>
         <ShapeLines highlighted shapes={[outline]} zoom={zoom} />
       </PatchSvg>

@@ -21,14 +21,14 @@ export const TagLabel = memo(function Label({ tagId }: TagLabelProps) {
     return null;
   }
   const { text, tint } = palette.status[tag.status];
-  const line = { color: text, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+  const line = { color: text, style: styles.line, maxFontSizeMultiplier: 1.3 };
   return (
     <View aria-hidden style={styles.underDisc}>
       <View style={[styles.label, { backgroundColor: tint }]}>
-        <AppText variant="badge" {...line} style={styles.line}>
+        <AppText variant="badge" numberOfLines={1} {...line}>
           {tag.name}
         </AppText>
-        <AppText variant="caption" {...line} style={styles.line}>
+        <AppText variant="caption" {...line}>
           {STATUS_LOOK[tag.status].label}
         </AppText>
       </View>

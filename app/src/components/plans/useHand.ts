@@ -20,6 +20,12 @@ import type { Tool } from './ToolBar';
 import type { Drag, Fingertip, Hand } from './useCanvasGestures';
 import type { Draft } from './useDraft';
 
+/** The tag that the next tap puts down. */
+export interface Placing {
+  tagId: string;
+  onPlaced: () => void;
+}
+
 /** A drag that shows what it would make, and makes it when the finger lifts. */
 function usePreviewedDrag<Made>() {
   const [preview, setPreview] = useState<Made>();
@@ -42,7 +48,7 @@ export function useHand(
   { drawing, edit }: Draft,
   sheet: Size,
   tool: Tool,
-  placing: { tagId: string; onPlaced: () => void } | undefined,
+  placing?: Placing,
 ) {
   const [sketch, startSketch] = usePreviewedDrag<Outline>();
   const [carried, startCarrying] = usePreviewedDrag<Placement>();

@@ -1,0 +1,1 @@
+export const ownLayer = { willChange: 'transform' };
