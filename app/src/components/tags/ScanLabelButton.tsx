@@ -4,7 +4,7 @@ import { mayUse } from '../../services/photos/permission';
 import { usePalette } from '../../theme';
 import { ActionButton, AppText, BottomSheet, GlyphButton } from '../common';
 import { LabelCamera } from './LabelCamera';
-import { PermissionNotice } from './PermissionNotice';
+import { PermissionDialog } from './PermissionDialog';
 
 interface ScanLabelButtonProps {
   /** The label's QR code holds the tag's ID and nothing else. */
@@ -12,12 +12,12 @@ interface ScanLabelButtonProps {
 }
 
 export function ScanLabelButton({ onScanned }: ScanLabelButtonProps) {
-  const [sheet, setSheet] = useState<'camera' | 'refused' | null>(null);
-  const close = () => setSheet(null);
+  const [step, setStep] = useState<'camera' | 'refused' | null>(null);
+  const close = () => setStep(null);
 
   async function open() {
     Keyboard.dismiss();
-    setSheet((await mayUse('camera')) ? 'camera' : 'refused');
+    setStep((await mayUse('camera')) ? 'camera' : 'refused');
   }
 
   function onRead(tagId: string) {
@@ -33,17 +33,22 @@ export function ScanLabelButton({ onScanned }: ScanLabelButtonProps) {
         color={usePalette().action.text}
         onPress={open}
       />
-      <BottomSheet visible={!!sheet} title="Scan the label" onClose={close}>
-        {sheet === 'camera' ? (
-          <>
-            <AppText muted>Point the camera at the tag’s QR code.</AppText>
-            <LabelCamera onRead={onRead} />
-          </>
-        ) : (
-          <PermissionNotice source="camera" purpose="scan the label" />
-        )}
+      <BottomSheet
+        visible={step === 'camera'}
+        title="Scan the label"
+        onClose={close}
+      >
+        <AppText muted>Point the camera at the tag’s QR code.</AppText>
+        <LabelCamera onRead={onRead} />
         <ActionButton kind="secondary" label="Type the ID" onPress={close} />
       </BottomSheet>
+      {step === 'refused' && (
+        <PermissionDialog
+          source="camera"
+          purpose="scan the label"
+          onClose={close}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { renameTag, useHouseholdDispatch } from '../../store';
 import { space } from '../../theme';
 import { MenuRow, NameSheet, Panel, showFailure } from '../common';
-import { PhotoSheet } from './PhotoSheet';
+import { ChangePhotoRow } from './ChangePhotoRow';
 import { RemoveTagDialog } from './RemoveTagDialog';
 import { usePhotoChange } from './useTagPhoto';
 
@@ -18,7 +18,7 @@ export function TagActions({ tag, hasPhoto }: TagActionsProps) {
   const dispatch = useHouseholdDispatch();
   const navigation = useNavigation();
   const changePhoto = usePhotoChange(tag.id);
-  const [task, setTask] = useState<'rename' | 'photo' | 'remove' | null>(null);
+  const [task, setTask] = useState<'rename' | 'remove' | null>(null);
   const close = () => setTask(null);
 
   function rename(name: string) {
@@ -42,11 +42,7 @@ export function TagActions({ tag, hasPhoto }: TagActionsProps) {
         onPress={() => navigation.navigate('TagHistory', { tagId: tag.id })}
       />
       <MenuRow icon="edit" label="Rename" onPress={() => setTask('rename')} />
-      <MenuRow
-        icon="photo-camera"
-        label="Change photo"
-        onPress={() => setTask('photo')}
-      />
+      <ChangePhotoRow tagId={tag.id} />
       {hasPhoto && (
         <MenuRow icon="hide-image" label="Remove photo" onPress={removePhoto} />
       )}
@@ -67,7 +63,6 @@ export function TagActions({ tag, hasPhoto }: TagActionsProps) {
           onClose={close}
         />
       )}
-      {task === 'photo' && <PhotoSheet tagId={tag.id} onClose={close} />}
       {task === 'remove' && (
         <RemoveTagDialog
           tag={tag}

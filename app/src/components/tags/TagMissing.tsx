@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useHouseholdState } from '../../store';
 import { EmptyNotice, ScreenFrame } from '../common';
 import { TagsPending } from './TagsPending';
@@ -10,6 +10,10 @@ export function TagMissing() {
   const showDevices = () =>
     navigation.navigate('Tabs', { screen: 'Devices' }, { pop: true });
 
+  // The screen of a tag that was just removed is still seen as it slides away.
+  if (!useIsFocused()) {
+    return null;
+  }
   return (
     <ScreenFrame>
       {isLoaded ? (

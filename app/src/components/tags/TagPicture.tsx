@@ -2,40 +2,44 @@ import type { Tag } from '@sensor-alert/contract';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { radius, size, space, usePalette } from '../../theme';
-import { Glyph } from '../common';
+import { AppText, Glyph } from '../common';
 import { sensorLook } from './sensorTypes';
 
 interface TagPictureProps {
   tag: Tag;
   photoUri: string | null;
   /** As wide as its card, in place of a thumbnail. */
-  large?: boolean;
+  wide?: boolean;
 }
 
 /** The tag's photo, or its sensor type's icon if there is none that can be shown. */
-export function TagPicture({ tag, photoUri, large }: TagPictureProps) {
+export function TagPicture({ tag, photoUri, wide }: TagPictureProps) {
   const { text, tint } = usePalette().neutral;
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
-  const box = [
-    styles.box,
-    large ? styles.large : styles.thumbnail,
-    { backgroundColor: tint },
-  ];
+  const box = [styles.box, { backgroundColor: tint }];
 
   return photoUri && photoUri !== brokenUri ? (
     <Image
       alt={`Photo of ${tag.name}`}
       source={{ uri: photoUri }}
       onError={() => setBrokenUri(photoUri)}
-      style={box}
+      style={[box, wide ? styles.photo : styles.thumbnail]}
     />
   ) : (
-    <View testID="default-picture" style={box}>
+    <View
+      testID="default-picture"
+      style={[box, wide ? styles.strip : styles.thumbnail]}
+    >
       <Glyph
         name={sensorLook(tag.sensorType).icon}
-        size={large ? size.largeIcon : space.xl}
+        size={space.xl}
         color={text}
       />
+      {wide && (
+        <AppText variant="secondary" color={text}>
+          No photo
+        </AppText>
+      )}
     </View>
   );
 }
@@ -47,5 +51,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   thumbnail: { width: size.control, height: size.control },
-  large: { width: '100%', aspectRatio: 4 / 3 },
+  strip: { flexDirection: 'row', gap: space.sm, minHeight: size.control },
+  photo: { width: '100%', aspectRatio: 4 / 3 },
 });

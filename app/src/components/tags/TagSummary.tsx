@@ -30,7 +30,7 @@ export function TagSummary({ tag, photoUri }: TagSummaryProps) {
           </AppText>
         </View>
       </View>
-      {photoUri && <TagPicture tag={tag} photoUri={photoUri} large />}
+      <TagPicture tag={tag} photoUri={photoUri} wide />
     </Panel>
   );
 }

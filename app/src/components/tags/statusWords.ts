@@ -9,10 +9,12 @@ export function statusInWords({ status, contact }: Tag) {
     return label;
   }
   const position = STATUS_LOOK[contact].label.toLowerCase();
-  return `${label}, ${status === 'OFFLINE' ? 'was ' : ''}${position}`;
+  return status === 'OFFLINE'
+    ? `${label} (was ${position})`
+    : `${label}, ${position}`;
 }
 
 export const changeInWords = ({ statusChangedAt }: Tag, today: number) =>
   statusChangedAt
     ? `since ${formatMoment(statusChangedAt, today)}`
-    : 'no change yet';
+    : 'until it reports';

@@ -1,11 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
 import { shelfOf } from '../../services/photos/deviceShelf';
-import { selectTags, useHouseholdState } from '../../store';
+import { useHouseholdState } from '../../store';
 
 const watchers = new Set<(changedTagId: string) => void>();
 
-function useShelf() {
+export function useShelf() {
   const accountId = useHouseholdState(state => state.session.user?.id);
   return useMemo(() => (accountId ? shelfOf(accountId) : null), [accountId]);
 }
@@ -41,19 +40,4 @@ export function usePhotoChange(tagId: string) {
     await (pickedUri ? shelf?.put(tagId, pickedUri) : shelf?.remove(tagId));
     watchers.forEach(watcher => watcher(tagId));
   };
-}
-
-/** Deletes the photos of tags that have left the account, as by another phone. */
-export function useOrphanPhotoSweep() {
-  const shelf = useShelf();
-  const tagIds = useHouseholdState(
-    state => (state.tags.loaded ? selectTags(state).map(({ id }) => id) : null),
-    shallowEqual,
-  );
-  useEffect(() => {
-    if (tagIds) {
-      // What cannot be deleted now goes with the next sweep.
-      shelf?.keepOnly(tagIds).catch(() => {});
-    }
-  }, [shelf, tagIds]);
 }

@@ -7,6 +7,7 @@ import {
   ScreenFrame,
   showToast,
 } from '../../components/common';
+import { DiscardWarning } from '../../components/tags/DiscardWarning';
 import { ScanLabelButton } from '../../components/tags/ScanLabelButton';
 import { SensorTypeField } from '../../components/tags/SensorTypeField';
 import { useClaimForm } from '../../components/tags/useClaimForm';
@@ -17,16 +18,16 @@ export function AddTagScreen({ navigation }: ScreenProps<'AddTag'>) {
   const isFull = useHouseholdState(
     state => state.tags.items.length >= LIMITS.tagsPerAccount,
   );
-  const { control, submit, busy, failure, lookup, lookUp, setFocus, setValue } =
-    useClaimForm(name => {
-      showToast('success', `${name} added`);
-      if (navigation.isFocused()) {
-        navigation.popTo('Tabs', { screen: 'Devices' });
-      }
-    });
+  const form = useClaimForm(name => {
+    showToast('success', `${name} added`);
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: 'Devices' });
+    }
+  });
+  const { control, submit, busy, failure, lookup, lookUp, setFocus } = form;
 
   function takeScan(tagId: string) {
-    setValue('id', tagId, { shouldDirty: true });
+    form.setValue('id', tagId, { shouldDirty: true });
     void lookUp();
   }
 
@@ -71,6 +72,7 @@ export function AddTagScreen({ navigation }: ScreenProps<'AddTag'>) {
         disabled={isFull}
         onPress={submit}
       />
+      <DiscardWarning isArmed={form.formState.isDirty && !busy} />
     </ScreenFrame>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from '../../components/common';
 import { TagCard } from '../../components/tags/TagCard';
 import { TagsPending } from '../../components/tags/TagsPending';
-import { useOrphanPhotoSweep } from '../../components/tags/useTagPhoto';
+import { useOrphanPhotoSweep } from '../../components/tags/useOrphanPhotoSweep';
 import { useTagRefresh } from '../../components/tags/useTagRefresh';
 import { selectTags, useHouseholdState } from '../../store';
 import { space } from '../../theme';

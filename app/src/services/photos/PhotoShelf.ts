@@ -15,5 +15,5 @@ export interface PhotoShelf {
   find(tagId: string): Promise<string | null>;
   put(tagId: string, pickedUri: string): Promise<void>;
   remove(tagId: string): Promise<void>;
-  keepOnly(tagIds: string[]): Promise<void>;
+  tagIds(): Promise<string[]>;
 }

@@ -8,8 +8,6 @@ export const pickPhoto: PhotoPicker = async source => {
     maxWidth: PHOTO_SIDE_PX,
     maxHeight: PHOTO_SIDE_PX,
     quality: PHOTO_QUALITY,
-    // iOS writes the smaller image only for a JPEG or a PNG, not for a HEIC.
-    assetRepresentationMode: 'compatible',
   });
   if (errorCode) {
     throw new Error(errorCode);

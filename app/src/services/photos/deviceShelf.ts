@@ -11,6 +11,9 @@ import type { PhotoShelf } from './PhotoShelf';
 const folderName = (id: string) =>
   id.replace(/[^a-z\d-]/gi, odd => `_${odd.charCodeAt(0)}_`);
 
+const idOf = (name: string) =>
+  name.replace(/_(\d+)_/g, (_, code) => String.fromCharCode(Number(code)));
+
 const entriesOf = async (folder: string) =>
   (await exists(folder)) ? readDir(folder) : [];
 
@@ -45,12 +48,6 @@ export function shelfOf(accountId: string): PhotoShelf {
       }
     },
 
-    async keepOnly(tagIds) {
-      const kept = tagIds.map(folderName);
-      const orphans = (await entriesOf(shelf)).filter(
-        ({ name }) => !kept.includes(name),
-      );
-      await Promise.all(orphans.map(({ path }) => unlink(path)));
-    },
+    tagIds: async () => (await entriesOf(shelf)).map(({ name }) => idOf(name)),
   };
 }

@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { PhotoShelf } from './PhotoShelf';
 
 const table = createStore('sensor-alert.photos', 'photos');
@@ -8,11 +8,8 @@ export const shelfOf = (accountId: string): PhotoShelf => ({
   find: async tagId => (await get<string>([accountId, tagId], table)) ?? null,
   put: (tagId, pickedUri) => set([accountId, tagId], pickedUri, table),
   remove: tagId => del([accountId, tagId], table),
-
-  async keepOnly(tagIds) {
-    const orphans = (await keys<[string, string]>(table)).filter(
-      ([owner, tagId]) => owner === accountId && !tagIds.includes(tagId),
-    );
-    await delMany(orphans, table);
-  },
+  tagIds: async () =>
+    (await keys<[string, string]>(table)).flatMap(([owner, tagId]) =>
+      owner === accountId ? [tagId] : [],
+    ),
 });

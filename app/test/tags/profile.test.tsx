@@ -1,0 +1,127 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { getVersion } from 'react-native-device-info';
+import { renameTag } from '../../src/store';
+import {
+  fillIn,
+  openTab,
+  phone,
+  server,
+  setUpPhoneTests,
+  tap,
+} from '../support/phone';
+import { logOutFromProfile } from './tagScreens';
+
+setUpPhoneTests();
+
+async function onProfile() {
+  const account = await server.createAccount();
+  await phone.signIn(account);
+  await openTab('Profile');
+  return account;
+}
+
+async function savePassword(current: string, next: string, repeated = next) {
+  await fillIn('Current password', current);
+  await fillIn('New password', next);
+  await fillIn('Confirm new password', repeated);
+  await tap('Save new password');
+}
+
+async function signInWith(email: string, password: string) {
+  await fillIn('Email', email);
+  await fillIn('Password', password);
+  await tap('Sign in');
+}
+
+test('acceptance 12: after a change, the new password signs in and the old one fails', async () => {
+  const { email, password } = await onProfile();
+  await tap('Change password');
+  await savePassword(password, 'a new password');
+  await screen.findByText('Password changed');
+  await logOutFromProfile();
+
+  await signInWith(email, password);
+  await screen.findByText('Wrong email or password');
+  await signInWith(email, 'a new password');
+  await openTab('Profile');
+  expect(screen.getByText(email)).toBeVisible();
+});
+
+test('a password change that is refused says why, and changes nothing', async () => {
+  const { email, password } = await onProfile();
+  await tap('Change password');
+
+  for (const [entries, reason] of [
+    [[password, 'short'], 'Use at least 8 characters'],
+    [[password, password], 'The new password must differ from the current one'],
+    [
+      [password, 'a new password', 'a new passwrod'],
+      'The passwords do not match',
+    ],
+    [
+      ['not my password', 'a new password'],
+      /current password is wrong|wrong.*password/i,
+    ],
+  ]) {
+    await savePassword(...entries);
+    await screen.findByText(reason);
+  }
+  await phone.goOffline();
+  await savePassword(password, 'a new password');
+  await screen.findByText(/^(No|Needs) connection$/);
+
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue(
+    'a new password',
+  );
+  await expect(
+    server.call('POST', '/auth/login', { email, password }),
+  ).resolves.toHaveProperty('token');
+});
+
+test('Log out warns of edits that would be lost, and clears the cache', async () => {
+  const account = await onProfile();
+  const door = await account.fitTag('Back door');
+  await phone.untilLive();
+  await phone.goOffline();
+  await act(() => phone.dispatch(renameTag(door.id, 'Patio door')));
+  await tap('Log out');
+  await screen.findByText(/1 unsent edit will be lost/);
+  await tap('Cancel');
+  expect(phone.state.pendingWrites.queue).toHaveLength(1);
+
+  await logOutFromProfile();
+  expect(phone.state.tags.items).toEqual([]);
+});
+
+test('About has the product, the maker and the version', async () => {
+  getVersion.mockReturnValue('3.1.4');
+  await onProfile();
+  await tap(/^About/);
+
+  for (const text of ['Product', 'Maker', 'Version 3.1.4']) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+});
+
+test('Forgot password mails a link, and answers the same for an unknown address', async () => {
+  const { email } = await server.createAccount();
+  await phone.launch();
+  await tap('Forgot password');
+  await fillIn('Email', 'not an address');
+  await tap('Send reset link');
+  await screen.findByText(/^Enter an email address/);
+
+  for (const address of ['nobody@example.com', email]) {
+    await fillIn('Email', ` ${address.toUpperCase()} `);
+    await tap('Send reset link');
+    await screen.findByText(`If ${address} has an account`, { exact: false });
+  }
+  await waitFor(async () =>
+    expect(await server.mail()).toMatchObject([{ to: email }]),
+  );
+
+  await phone.goOffline();
+  await tap('Send reset link');
+  await screen.findByText(/^(No|Needs) connection$/);
+  expect(screen.queryByText('Check your email')).toBeNull();
+});
