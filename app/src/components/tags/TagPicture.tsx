@@ -20,7 +20,8 @@ export function TagPicture({ tag, photoUri, wide }: TagPictureProps) {
 
   return photoUri && photoUri !== brokenUri ? (
     <Image
-      alt={`Photo of ${tag.name}`}
+      accessible
+      aria-label={`Photo of ${tag.name}`}
       source={{ uri: photoUri }}
       onError={() => setBrokenUri(photoUri)}
       style={[box, wide ? styles.photo : styles.thumbnail]}
