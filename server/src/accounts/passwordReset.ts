@@ -61,7 +61,7 @@ export async function accountToReset(
   return link.account_id;
 }
 
-export async function resetPassword(
+export async function redeemResetLink(
   { database, now }: Context,
   { token, newPassword }: { token: string; newPassword: string },
 ) {

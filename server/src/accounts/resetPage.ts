@@ -12,7 +12,7 @@ import { countAttempt } from './guards';
 import {
   accountToReset,
   RESET_PAGE_PATH,
-  resetPassword,
+  redeemResetLink,
 } from './passwordReset';
 
 // Nothing that a visitor sends is written into the page: the token stays in its address.
@@ -86,7 +86,7 @@ export async function resetPageRoutes(routes: Routes, context: Context) {
           .type(HTML)
           .send(page(mistakes.join('') + FORM));
       }
-      await resetPassword(context, { ...form, token: query.token });
+      await redeemResetLink(context, { ...form, token: query.token });
       const done =
         'Your password is changed, and all your phones are signed out. Sign in on each one to get alerts again';
       return reply.type(HTML).send(page(notice(done)));

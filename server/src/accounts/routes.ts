@@ -13,7 +13,7 @@ import { NO_CONTENT } from '../core/http/validation';
 import { readAccount, toUser } from './accountRows';
 import { countAttempt } from './guards';
 import { changePassword } from './passwordChange';
-import { mailResetLink, resetPassword } from './passwordReset';
+import { mailResetLink, redeemResetLink } from './passwordReset';
 import { signOut } from './sessions';
 import { signIn, signUp } from './signIn';
 
@@ -62,7 +62,7 @@ export function signedOutRoutes(routes: Routes, context: Context) {
     '/auth/reset',
     { schema: { ...open, body: passwordResetSchema, response: NO_CONTENT } },
     async ({ body }, reply) => {
-      await resetPassword(context, body);
+      await redeemResetLink(context, body);
       reply.code(204);
     },
   );

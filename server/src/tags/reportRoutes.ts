@@ -35,6 +35,12 @@ function reportIn(body: unknown = {}): TagReport {
   return checked(readingSchema, body, 'body');
 }
 
+/** Shellys add their own query to the URL that they were given, with a second "?". Their word comes last and wins. */
+function queryIn(url: string) {
+  const [, ...queries] = url.split('?');
+  return Object.fromEntries(new URLSearchParams(queries.join('&')));
+}
+
 const answerTo = (reply: FastifyReply) => (refusal?: Refusal) =>
   refusal ? reply.send(refusal) : reply.code(204).send();
 
@@ -62,7 +68,7 @@ export function reportRoutes(routes: Routes, reports: ReportQueue) {
       exposeHeadRoute: false,
     },
     (request, reply) => {
-      const query = checked(urlReadingSchema, request.query, 'query');
+      const query = checked(urlReadingSchema, queryIn(request.url), 'query');
       const { key = '', state, battery, rssi, firmware } = query;
       const reading = { contact: state, batteryPct: battery, rssi, firmware };
       reply.header('cache-control', 'no-store');

@@ -65,9 +65,9 @@ export class Database {
     try {
       result = await this.queries.transaction().execute(async queries => {
         const outcome = await work({
-          ...this.engine.bulkRows(queries),
           queries,
           announce: news => announced.set(news.account.id, news),
+          ...this.engine.bulkRows(queries),
         });
         await this.engine.peers?.tell(queries, [...announced.keys()]);
         return outcome;

@@ -63,7 +63,20 @@ function dialectFor(connection: Sqlite.Database, prepare: Prepare): Dialect {
   });
 }
 
+/** Filling a copy of a blank row takes half the time of the driver's own objects. */
+function rowBuilder(statement: Sqlite.Statement) {
+  const names = statement.columns().map(column => column.name);
+  const blank = Object.fromEntries<unknown>(names.map(name => [name, null]));
+  return (values: unknown[]): object => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+}
+
 function bulkRowsOn(prepare: Prepare): BulkRows {
+  const rowBuilders: Record<string, ReturnType<typeof rowBuilder>> = {};
+
   function runForEach(sql: string, columns: string[], rows: object[]) {
     const statement = prepare(sql);
     for (const row of rows as Record<string, unknown>[]) {
@@ -74,9 +87,11 @@ function bulkRowsOn(prepare: Prepare): BulkRows {
   return {
     // The transaction already holds the whole database.
     async lockRows<Table extends KeyedTable>(table: Table, keys: string[]) {
-      return prepare(
-        `select * from ${table} where ${ROW_KEYS[table]} in (select value from json_each(?))`,
-      ).all(JSON.stringify(keys)) as Tables[Table][];
+      const sql = `select * from ${table} where ${ROW_KEYS[table]} in (select value from json_each(?))`;
+      const statement = prepare(sql).raw();
+      const toRow = (rowBuilders[table] ??= rowBuilder(statement));
+      const rows = statement.all(JSON.stringify(keys)) as unknown[][];
+      return rows.map(toRow) as Tables[Table][];
     },
     async insertRows(table, rows) {
       if (rows[0]) {
@@ -104,6 +119,8 @@ export function openSqlite(file: string): Engine {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Busy homes rewrite the same pages, so rarer checkpoints copy far fewer.
+  connection.pragma('wal_autocheckpoint = 4000');
 
   const prepare = statementCache(connection);
   const bulkRows = bulkRowsOn(prepare);
