@@ -48,6 +48,20 @@ test.each([
   },
 );
 
+test('a save that waits in conflict is reported when its plan is deleted elsewhere', async () => {
+  const { account, plan } = await editHouse();
+  await drawMine();
+  await storeDrawing(account, plan, [THEIRS]);
+  await tap('Save');
+  await tap('Decide later');
+  await account.request('DELETE', `/plans/${plan.id}`);
+
+  await untilSent();
+  expect(phone.state.pendingWrites.refusals).toMatchObject([
+    { message: '“House” was not saved. It was deleted.' },
+  ]);
+});
+
 test('an editor with no change yet follows the other phone, and saves without a conflict', async () => {
   const { account, plan } = await editHouse();
   await storeDrawing(account, plan, [THEIRS]);

@@ -1,6 +1,7 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import type { PlanSave } from '@sensor-alert/contract';
 import { planDeleted, tagRemoved } from '../actions';
+import { plansListed } from './plans';
 
 export type PlanDraft = Required<PlanSave>;
 
@@ -106,6 +107,23 @@ export const pendingWritesSlice = createSlice({
       .addCase(planDeleted, (state, { payload: planId }) => {
         drop(state, write => savesPlan(write, planId));
         delete state.ownVersions[planId];
+      })
+      // No screen is left on which to settle a conflict over a plan that is gone.
+      .addCase(plansListed, (state, { payload: plans }) => {
+        for (const write of state.queue) {
+          if (
+            write.op === 'savePlan' &&
+            write.inConflict &&
+            !plans.some(({ id }) => id === write.payload.planId)
+          ) {
+            const { planId, draft } = write.payload;
+            drop(state, each => savesPlan(each, planId));
+            state.refusals.push({
+              id: write.id,
+              message: `“${draft.name}” was not saved. It was deleted.`,
+            });
+          }
+        }
       })
       .addCase(tagRemoved, (state, { payload: tagId }) =>
         drop(
