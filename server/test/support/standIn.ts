@@ -1,5 +1,6 @@
 // The real server on in-memory SQLite, with controls for the app's tests.
 // Prints its URL, and exits when its standard input closes.
+import { resolve } from 'node:path';
 import { Database } from '../../src/core/database/database';
 import { IN_MEMORY, openSqlite } from '../../src/core/database/sqlite';
 import { createLog } from '../../src/core/log';
@@ -17,7 +18,7 @@ const server = new AlertServer({
   settings: parseSettings({ ...NO_RATE_LIMITS, PORT: process.env.PORT ?? '0' }),
   database,
   log: createLog(),
-  webDir: process.env.WEB_DIR,
+  webDir: resolve(process.env.WEB_DIR ?? 'dist/web'),
   now: () => Date.now() + clockOffsetMs,
   sendMail: async letter => {
     letters.push(letter);
