@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import {
   createMigrate,
@@ -6,6 +5,7 @@ import {
   type MigrationManifest,
 } from 'redux-persist';
 import { changesAccount } from './actions';
+import { createCacheStorage } from './cacheStorage';
 import { eventsSlice } from './slices/events';
 import { linkSlice } from './slices/link';
 import { modeRequestSlice } from './slices/modeRequest';
@@ -49,11 +49,15 @@ const CACHED: (keyof HouseholdState)[] = [
   'pendingWrites',
 ];
 
+/** redux-persist's types lack `deserialize`, so these are spread in. */
+const SLICES_AS_THEY_ARE = { serialize: false, deserialize: false };
+
 export const createCachedReducer = () =>
   persistReducer(
     {
       key: 'household',
-      storage: AsyncStorage,
+      storage: createCacheStorage([...CACHED, '_persist']),
+      ...SLICES_AS_THEY_ARE,
       whitelist: CACHED,
       version: CACHE_VERSION,
       migrate: createMigrate(MIGRATIONS),

@@ -1,5 +1,6 @@
 import type { Credentials } from '../api';
 import { readSecret, writeSecret } from '../services/keychain';
+import { oneAtATime } from '../utils/oneAtATime';
 
 interface Secrets {
   current: Credentials | null;
@@ -10,13 +11,11 @@ interface Secrets {
 /** The session tokens: in the keychain, and in memory for requests. */
 export function createVault() {
   let secrets: Secrets = { current: null, leaving: [] };
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
 
   function update(change: Partial<Secrets>) {
     secrets = { ...secrets, ...change };
-    const write = lastWrite.then(() => writeSecret(JSON.stringify(secrets)));
-    lastWrite = write.catch(() => {});
-    return write;
+    return inTurn(() => writeSecret(JSON.stringify(secrets)));
   }
 
   return {

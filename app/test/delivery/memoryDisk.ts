@@ -1,4 +1,4 @@
-import { oneAtATime } from '../../src/services/push/oneAtATime';
+import { oneAtATime } from '../../src/utils/oneAtATime';
 
 export function memoryDisk() {
   const values = new Map();

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   logOut,
@@ -9,7 +8,7 @@ import {
 } from '../../src/store';
 import { keychainDouble } from '../support/deviceDoubles';
 import { moveIn } from '../support/home';
-import { phone, server, setUpPhoneTests } from '../support/phone';
+import { phone, server, setUpPhoneTests, wholeDisk } from '../support/phone';
 import { radio } from '../support/radio';
 import { startStandIn } from '../support/standIn';
 
@@ -34,7 +33,7 @@ test('a 401 returns to Sign in, clears the cache, and tells of unsent edits', as
   await screen.findByText('Your session has ended');
   expect(screen.getByText(/1 unsent edit was lost/)).toBeOnTheScreen();
   await phone.household.flush();
-  const cache = await AsyncStorage.getItem('persist:household');
+  const cache = await wholeDisk();
   for (const trace of [account.email, 'Back door', 'Garden door']) {
     expect(cache).not.toContain(trace);
   }

@@ -5,7 +5,14 @@ import { ACCESSIBLE } from 'react-native-keychain';
 import { serverAddressField } from '../../src/utils/serverAddress';
 import { keychainDouble } from '../support/deviceDoubles';
 import { moveIn, settledOn } from '../support/home';
-import { fillIn, phone, server, setUpPhoneTests, tap } from '../support/phone';
+import {
+  fillIn,
+  phone,
+  server,
+  setUpPhoneTests,
+  tap,
+  wholeDisk,
+} from '../support/phone';
 
 setUpPhoneTests();
 
@@ -103,8 +110,7 @@ test('the token is in the keychain alone, readable on a locked phone, and surviv
   expect(entry.options.accessible).toBe(
     ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   );
-  const stored = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(stored)).not.toContain(token);
+  expect(await wholeDisk()).not.toContain(token);
 });
 
 test('a cache without its token, as after a restore from backup, ends in Sign in', async () => {

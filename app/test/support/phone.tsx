@@ -85,6 +85,10 @@ function setNetwork(isUp: boolean) {
   netInfoDouble.set(isUp);
 }
 
+/** All that the phone has stored outside its keychain, as one text. */
+export const wholeDisk = async () =>
+  JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+
 /** Presses the control with that accessible name, once it is there and enabled. */
 export async function tap(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { oneAtATime } from './oneAtATime';
+import { oneAtATime } from '../../utils/oneAtATime';
 import type { PushStorage } from './PushStorage';
 
 export const devicePushStorage: PushStorage = {

@@ -1,5 +1,5 @@
 import { get, set } from 'idb-keyval';
-import { oneAtATime } from './oneAtATime';
+import { oneAtATime } from '../../utils/oneAtATime';
 import type { PushStorage } from './PushStorage';
 
 const HEAD_START_MS = 250;

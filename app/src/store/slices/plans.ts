@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { FloorPlan } from '@sensor-alert/contract';
+import { shallowEqual } from 'react-redux';
 import { planDeleted, tagRemoved } from '../actions';
 import { withPlanInPlace, withoutTags } from '../placements';
 import { findById, keepIfSame } from '../sameContent';
@@ -17,10 +18,13 @@ export const plansSlice = createSlice({
       }
     },
     plansListed(state, { payload }: PayloadAction<FloorPlan[]>) {
-      state.loaded = true;
-      state.items = payload.map(plan =>
-        keepIfSame(findById(state.items, plan.id), plan),
+      // Through the draft, comparing would wrap every shape in a proxy.
+      const held = original(state)!.items;
+      const items = payload.map(plan =>
+        keepIfSame(findById(held, plan.id), plan),
       );
+      state.loaded = true;
+      state.items = shallowEqual(items, held) ? held : items;
     },
   },
   extraReducers: builder =>
