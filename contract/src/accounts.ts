@@ -31,7 +31,12 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export const signedInSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** By the server's clock, which also times the Off periods. */
+  signedInAt: timeField,
+});
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 const deviceName = z.optional(nameField(LIMITS.deviceNameLength));

@@ -12,7 +12,7 @@ export const tagStatusSchema = z.enum([
 ]);
 export type TagStatus = z.infer<typeof tagStatusSchema>;
 
-export const LOW_BATTERY_BELOW_PCT = 15;
+const LOW_BATTERY_BELOW_PCT = 15;
 /** Higher than the warning, so that a battery on the edge warns only once. */
 export const BATTERY_RECOVERED_PCT = 25;
 

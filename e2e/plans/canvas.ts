@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 export type Spot = [x: number, y: number];
 
-export const between = (
+const between = (
   [x1, y1]: Spot,
   [x2, y2]: Spot,
   share: number,

@@ -1,5 +1,5 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import type { Tag, TagEvent, User } from '@sensor-alert/contract';
+import type { SignedIn, Tag, TagEvent } from '@sensor-alert/contract';
 
 // The actions that several slices answer to.
 
@@ -10,10 +10,9 @@ const withTime = <Payload>(payload: Payload) => ({
 
 export type SessionEnd = 'logout' | 'expiry';
 
-export const sessionStarted = createAction(
-  'session/started',
-  withTime<{ serverUrl: string; user: User }>,
-);
+export const sessionStarted = createAction<
+  { serverUrl: string } & Omit<SignedIn, 'token'>
+>('session/started');
 
 export const sessionEnded = createAction<{
   by: SessionEnd;
@@ -25,6 +24,10 @@ export const changesAccount = isAnyOf(sessionStarted, sessionEnded);
 export const changesReceived = createAction(
   'stream/changesReceived',
   withTime<{ events: TagEvent[]; tags: Tag[] }>,
+);
+
+export const pingReceived = createAction('stream/pingReceived', () =>
+  withTime(undefined),
 );
 
 export const householdRestored = createAction('household/restored');

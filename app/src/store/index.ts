@@ -1,11 +1,10 @@
-export { changesReceived } from './actions';
+export { changesReceived, pingReceived } from './actions';
 export * from './hooks';
 export * from './household';
-export type { HouseholdState } from './reducer';
 export * from './selectors';
 export { linkChanged } from './slices/link';
 export { recapDismissed } from './slices/off';
-export { refusalsRead, type PlanDraft } from './slices/pendingWrites';
+export { refusalsRead } from './slices/pendingWrites';
 export { serverChosen, userReceived, userRestated } from './slices/session';
 export * from './thunks/edits';
 export * from './thunks/history';

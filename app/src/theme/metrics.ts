@@ -7,7 +7,6 @@ export const space = {
   base: 16,
   lg: 24,
   xl: 32,
-  xxl: 48,
 } as const;
 
 export const radius = { control: 12, card: 16, sheet: 24, pill: 999 } as const;

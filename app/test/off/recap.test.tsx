@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@sensor-alert/contract';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { moveIn, settledOn, spokenEvents } from '../support/home';
@@ -166,4 +167,17 @@ test('a period opened offline shows the cached events and says that some may be 
   await waitFor(() =>
     expect(screen.queryByText('Could not load the history')).toBeNull(),
   );
+});
+
+test('a phone whose clock is ahead of the server’s gets its recap', async () => {
+  await server.setClockOffset(-HOUR_MS);
+  try {
+    const { account } = await moveIn();
+    await account.setMode('OFF');
+    await account.setMode('ALERT');
+
+    await screen.findByText(TITLE);
+  } finally {
+    await server.setClockOffset(0);
+  }
 });

@@ -33,6 +33,17 @@ test('offline, the cache is shown under a "Last updated" bar, also after a resta
   await waitFor(() => expect(screen.queryByText(/^Last updated/)).toBeNull());
 });
 
+test('in a quiet home, "Last updated" is the time of the last ping', async () => {
+  await moveIn();
+  const beforePing = new Date().toISOString();
+
+  await server.pingPhones();
+
+  await waitFor(() =>
+    expect(phone.state.session.updatedAt >= beforePing).toBe(true),
+  );
+});
+
 test('acceptance 10: offline renames survive a restart and reach the server in order', async () => {
   const { account, door, window } = await moveIn();
   await phone.goOffline();

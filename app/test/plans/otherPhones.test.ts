@@ -58,7 +58,7 @@ test('a save that waits in conflict is reported when its plan is deleted elsewhe
 
   await untilSent();
   expect(phone.state.pendingWrites.refusals).toMatchObject([
-    { message: '“House” was not saved. It was deleted.' },
+    { message: 'The plan “House” was not saved. It was deleted.' },
   ]);
 });
 

@@ -100,6 +100,9 @@ export async function startStandIn(env = {}) {
     createAccount,
     addFault: (fault: object) => call('POST', '/__test/faults', fault),
     clearFaults: () => call('DELETE', '/__test/faults'),
+    setClockOffset: (offsetMs: number) =>
+      call('POST', '/__test/clock', { offsetMs }),
+    pingPhones: () => call('POST', '/__test/ping'),
     dropStreams: () => call('POST', '/__test/drop-streams'),
     mail: () => call('GET', '/__test/mail'),
     async stop() {

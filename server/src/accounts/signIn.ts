@@ -5,10 +5,12 @@ import {
   type SignUpRequest,
 } from '@sensor-alert/contract';
 import type { Context } from '../core/context';
+import type { Transaction } from '../core/database/database';
 import type { Queries } from '../core/database/engine';
 import type { AccountRow } from '../core/database/tables';
 import { Refusal } from '../core/refusal';
 import { newId } from '../core/secrets';
+import { isoTime } from '../core/time';
 import { lockAccount, toUser } from './accountRows';
 import { hashPassword, matchesPassword } from './passwordHashes';
 import { startSession } from './sessions';
@@ -29,6 +31,17 @@ export const newAccountRow = (email: string, now: number): AccountRow => ({
   revision: 0,
 });
 
+const admit = async (
+  context: Context,
+  transaction: Transaction,
+  account: AccountRow,
+  deviceName: string | undefined,
+): Promise<SignedIn> => ({
+  token: await startSession(context, transaction, account, deviceName),
+  user: toUser(account),
+  signedInAt: isoTime(context.now()),
+});
+
 export async function signUp(
   context: Context,
   { email, password, deviceName }: SignUpRequest,
@@ -47,8 +60,7 @@ export async function signUp(
     await transaction.insertRows('passwords', [
       { account_id: account.id, hash },
     ]);
-    const token = await startSession(context, transaction, account, deviceName);
-    return { token, user: toUser(account) };
+    return admit(context, transaction, account, deviceName);
   });
 }
 
@@ -77,7 +89,6 @@ export async function signIn(
     if ((await passwordFor(transaction.queries, email))?.hash !== stored.hash) {
       throw wrongCredentials();
     }
-    const token = await startSession(context, transaction, account, deviceName);
-    return { token, user: toUser(account) };
+    return admit(context, transaction, account, deviceName);
   });
 }

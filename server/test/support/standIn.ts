@@ -39,6 +39,12 @@ listener.post('/__test/drop-streams', async () => {
   server.parts.streams.cutAll();
   return {};
 });
+listener.post('/__test/ping', async () => {
+  server.parts.streams.links.forEach(link =>
+    link.socket.send({ type: 'ping' }),
+  );
+  return {};
+});
 listener.get('/__test/mail', async () => letters);
 
 await server.start();

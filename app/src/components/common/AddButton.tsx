@@ -3,8 +3,13 @@ import { lift, radius, size, space, usePalette } from '../../theme';
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
 
-/** The bottom padding that lets a list's last row scroll clear of the button. */
-export const ADD_BUTTON_CLEARANCE = size.addButton + 2 * space.base;
+/** For the content of a list, whose last row must scroll clear of the button. */
+export const listUnderAddButton = {
+  flexGrow: 1,
+  gap: space.sm,
+  padding: space.base,
+  paddingBottom: size.addButton + 2 * space.base,
+};
 
 interface AddButtonProps {
   label: string;

@@ -16,7 +16,6 @@ export * from './MenuRow';
 export * from './NameSheet';
 export * from './Panel';
 export * from './ScreenFrame';
-export * from './StatusBadge';
 export * from './StatusIcon';
 export * from './Tappable';
 export * from './Toasts';

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { NEEDS_CONNECTION } from '../../api';
 import { useKnownMode } from '../../hooks/useKnownMode';
 import { useModeChange } from '../../hooks/useModeChange';
+import { describeReach } from '../../services/background/reach';
 import { selectIsLive, useHouseholdState } from '../../store';
-import { size, space, usePalette } from '../../theme';
-import { AppText, Glyph, ToneBadge } from '../common';
-import { DeliveryNote } from '../delivery/DeliveryNote';
+import { space, usePalette } from '../../theme';
+import { ToneBadge } from '../common';
+import { Footnote } from './Footnote';
 import { ModeButton } from './ModeButton';
 import { SectionHead } from './SectionHead';
 import { TestAlertButton } from './TestAlertButton';
@@ -54,14 +55,11 @@ export function ModePicker() {
         </View>
       </View>
       {highlighted === 'ALERT' && (
-        <View style={styles.note}>
-          <Glyph name="info-outline" size={size.smallIcon} />
-          <AppText variant="caption" muted style={styles.noteText}>
-            A muted phone stays quiet, even in Alert. Keep the ringer on.
-          </AppText>
-        </View>
+        <Footnote text="A muted phone stays quiet, even in Alert. Keep the ringer on." />
       )}
-      {highlighted && highlighted !== 'OFF' && <DeliveryNote />}
+      {highlighted && highlighted !== 'OFF' && (
+        <Footnote text={describeReach()} />
+      )}
     </View>
   );
 }
@@ -69,6 +67,4 @@ export function ModePicker() {
 const styles = StyleSheet.create({
   picker: { gap: space.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  note: { flexDirection: 'row', gap: space.sm },
-  noteText: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Tag } from '@sensor-alert/contract';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, type ListRenderItem } from 'react-native';
 import {
-  ADD_BUTTON_CLEARANCE,
+  listUnderAddButton,
   AddButton,
   EmptyNotice,
   ScreenFrame,
@@ -12,7 +12,6 @@ import { TagsPending } from '../../components/tags/TagsPending';
 import { useOrphanPhotoSweep } from '../../components/tags/useOrphanPhotoSweep';
 import { useTagRefresh } from '../../components/tags/useTagRefresh';
 import { selectTags, useHouseholdState } from '../../store';
-import { space } from '../../theme';
 
 const renderTag: ListRenderItem<Tag> = ({ item }) => <TagCard tag={item} />;
 
@@ -34,7 +33,7 @@ export function DevicesScreen() {
         data={tags}
         renderItem={renderTag}
         refreshControl={refreshControl}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={listUnderAddButton}
         ListEmptyComponent={
           isLoaded ? (
             <EmptyNotice
@@ -52,12 +51,3 @@ export function DevicesScreen() {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1,
-    gap: space.sm,
-    padding: space.base,
-    paddingBottom: ADD_BUTTON_CLEARANCE,
-  },
-});

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { LIMIT_MESSAGES, LIMITS, type FloorPlan } from '@sensor-alert/contract';
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import {
-  ADD_BUTTON_CLEARANCE,
+  listUnderAddButton,
   AddButton,
   EmptyNotice,
   NameSheet,
@@ -19,7 +19,6 @@ import {
   useHouseholdDispatch,
   useHouseholdState,
 } from '../../store';
-import { space } from '../../theme';
 
 export function FloorPlansScreen() {
   const navigation = useNavigation();
@@ -46,7 +45,7 @@ export function FloorPlansScreen() {
     <ScreenFrame scroll={false}>
       <FlatList
         data={plans}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={listUnderAddButton}
         renderItem={({ item }) => (
           <PlanCard
             plan={item}
@@ -81,12 +80,3 @@ export function FloorPlansScreen() {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {
-    flexGrow: 1,
-    gap: space.sm,
-    padding: space.base,
-    paddingBottom: ADD_BUTTON_CLEARANCE,
-  },
-});

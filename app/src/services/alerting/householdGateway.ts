@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import {
   changesReceived,
   linkChanged,
+  pingReceived,
   refreshHousehold,
   refreshPlans,
   refreshTags,
@@ -41,7 +42,10 @@ export function householdGateway(
   let modeVersionAtDial: number | undefined;
 
   function onFrame(frame: ServerFrame) {
-    if (frame.type === 'ready') {
+    if (frame.type === 'ready' && frame.user.id !== userId) {
+      // Two browser tabs can leave one account's cache beside another's token.
+      void store.dispatch(sessionExpired());
+    } else if (frame.type === 'ready') {
       // A server restored from a backup has a lower version, and must still win:
       // a cached Off would swallow its alerts. A mode picked just now must not lose.
       const isUntouched = modeVersion() === modeVersionAtDial;
@@ -56,6 +60,8 @@ export function householdGateway(
     } else if (frame.type === 'stale') {
       const refresh = frame.what === 'tags' ? refreshTags : refreshPlans;
       void store.dispatch(refresh());
+    } else if (frame.type === 'ping') {
+      store.dispatch(pingReceived());
     }
   }
 

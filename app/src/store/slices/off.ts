@@ -59,8 +59,8 @@ export const offSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(sessionStarted, (state, { meta }) => {
-        state.seenThrough = meta.at;
+      .addCase(sessionStarted, (state, { payload }) => {
+        state.seenThrough = payload.signedInAt;
       })
       .addCase(changesReceived, (state, { payload }) =>
         countOn(state, payload.events),

@@ -1,6 +1,7 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import type { PlanSave } from '@sensor-alert/contract';
 import { planDeleted, tagRemoved } from '../actions';
+import { describeRefusal } from '../refusalWords';
 import { plansListed } from './plans';
 
 export type PlanDraft = Required<PlanSave>;
@@ -116,11 +117,11 @@ export const pendingWritesSlice = createSlice({
             write.inConflict &&
             !plans.some(({ id }) => id === write.payload.planId)
           ) {
-            const { planId, draft } = write.payload;
+            const { planId } = write.payload;
             drop(state, each => savesPlan(each, planId));
             state.refusals.push({
               id: write.id,
-              message: `“${draft.name}” was not saved. It was deleted.`,
+              message: describeRefusal(write),
             });
           }
         }

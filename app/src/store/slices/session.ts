@@ -4,6 +4,7 @@ import { pageOrigin } from '../../services/deviceInfo';
 import {
   changesReceived,
   householdRefreshed,
+  pingReceived,
   sessionEnded,
   sessionStarted,
   type SessionEnd,
@@ -15,7 +16,7 @@ interface SessionState {
   endedBy: SessionEnd | null;
   /** How many unsent edits went with the last session. */
   lostEdits: number;
-  /** When the server last sent news. */
+  /** When the server last sent news, or word that there was none. */
   updatedAt: string | null;
 }
 
@@ -53,9 +54,10 @@ export const sessionSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(sessionStarted, (_, { payload }) => ({
+      .addCase(sessionStarted, (_, { payload: { serverUrl, user } }) => ({
         ...initialState,
-        ...payload,
+        serverUrl,
+        user,
       }))
       .addCase(sessionEnded, ({ serverUrl }, { payload }) => ({
         ...initialState,
@@ -64,7 +66,7 @@ export const sessionSlice = createSlice({
         lostEdits: payload.lostEdits,
       }))
       .addMatcher(
-        isAnyOf(changesReceived, householdRefreshed),
+        isAnyOf(changesReceived, pingReceived, householdRefreshed),
         (state, { meta }) => {
           state.updatedAt = meta.at;
         },

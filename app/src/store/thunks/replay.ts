@@ -1,5 +1,6 @@
-import { isRefusal, toFailure, type RequestFailure } from '../../api';
+import { isRefusal, toFailure } from '../../api';
 import { syncFailed } from '../actions';
+import { describeRefusal } from '../refusalWords';
 import { findById } from '../sameContent';
 import { isHeldByConflict } from '../selectors';
 import {
@@ -11,15 +12,6 @@ import {
 import { tagReceived } from '../slices/tags';
 import type { Thunk } from '../types';
 import { sendPlan } from './sendPlan';
-
-function describeRefusal(write: PendingWrite, failure: RequestFailure) {
-  const [edit, gone] =
-    write.op === 'renameTag'
-      ? [`The name “${write.payload.name}”`, 'The tag was removed']
-      : [`The plan “${write.payload.draft.name}”`, 'It was deleted'];
-  const reason = failure.status === 404 ? gone : failure.message;
-  return `${edit} was not saved. ${reason}.`;
-}
 
 const sendWrite =
   (write: PendingWrite): Thunk =>
@@ -56,7 +48,10 @@ export const replayWrites =
             dispatch(syncFailed());
             return;
           }
-          const message = describeRefusal(write, failure);
+          const message = describeRefusal(
+            write,
+            failure.status === 404 ? undefined : failure.message,
+          );
           dispatch(writeRefused({ id: write.id, message }));
         }
         await flush();

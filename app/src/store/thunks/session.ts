@@ -26,7 +26,7 @@ const enterBy =
   async (dispatch, getState, { api, vault, flush }) => {
     const { serverUrl } = getState().session;
     const deviceName = await acceptableDeviceName();
-    const { token, user } = await api.entry[call](serverUrl, {
+    const { token, ...signedIn } = await api.entry[call](serverUrl, {
       email,
       password,
       deviceName,
@@ -35,7 +35,7 @@ const enterBy =
       throw new RequestFailure('That address is not a Sensor Alert server');
     }
     await vault.enter({ serverUrl, token });
-    dispatch(sessionStarted({ serverUrl, user }));
+    dispatch(sessionStarted({ serverUrl, ...signedIn }));
     await flush();
   };
 

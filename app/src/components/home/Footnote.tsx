@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { describeReach } from '../../services/background/reach';
 import { size, space } from '../../theme';
 import { AppText, Glyph } from '../common';
 
-export function DeliveryNote() {
+interface FootnoteProps {
+  text: string;
+}
+
+export function Footnote({ text }: FootnoteProps) {
   return (
     <View style={styles.note}>
       <Glyph name="info-outline" size={size.smallIcon} />
       <AppText variant="caption" muted style={styles.words}>
-        {describeReach()}
+        {text}
       </AppText>
     </View>
   );
