@@ -13,6 +13,7 @@ export default defineConfig({
   build: {
     outDir: '../../dist/web',
     emptyOutDir: true,
+    license: { fileName: 'licenses.md' },
     chunkSizeWarningLimit: 1500,
     // react-native-toast-message ships JSX in .js files.
     rolldownOptions: {

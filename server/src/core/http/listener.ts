@@ -40,6 +40,16 @@ function readCertificate({ TLS_CERT, TLS_KEY }: Transport) {
   }
 }
 
+function refuseJsonSchema(): never {
+  throw new Error('Routes are described with zod, not with JSON Schema');
+}
+
+/** Keeps Fastify from loading its own compilers, which no route uses. */
+const NO_JSON_SCHEMA = {
+  buildValidator: refuseJsonSchema,
+  buildSerializer: refuseJsonSchema,
+};
+
 /** An HTTP server that reads JSON, checks it with the contract and answers errors as problems. */
 export function createListener(log: Log, transport: Transport = {}): Routes {
   const onError = answerProblem(log);
@@ -51,6 +61,7 @@ export function createListener(log: Log, transport: Transport = {}): Routes {
     requestTimeout: 30 * SECOND_MS,
     routerOptions: { maxParamLength: 2048 },
     frameworkErrors: onError,
+    schemaController: { compilersFactory: NO_JSON_SCHEMA },
   });
 
   // Sensors label their JSON in many ways, or not at all.

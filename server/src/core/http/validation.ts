@@ -1,7 +1,9 @@
 import { idField } from '@sensor-alert/contract';
 import type { FastifySchemaCompiler } from 'fastify';
-import { en } from 'zod/locales';
 import * as z from 'zod/mini';
+// By their own paths, or the bundle gets every language.
+import { toDotPath } from 'zod/v4/core';
+import en from 'zod/v4/locales/en.js';
 import { Refusal } from '../refusal';
 
 z.config(en());
@@ -17,7 +19,7 @@ export function checked<Schema extends z.ZodMiniType>(
     return result.data;
   }
   const [issue] = result.error.issues;
-  const field = z.core.toDotPath(issue?.path ?? []) || part;
+  const field = toDotPath(issue?.path ?? []) || part;
   throw new Refusal('INVALID_INPUT', `${field}: ${issue?.message}`);
 }
 
