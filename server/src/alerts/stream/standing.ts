@@ -1,32 +1,30 @@
+import { sql } from 'kysely';
 import type { Queries } from '../../core/database/engine';
+import type { AccountRow, SessionRow } from '../../core/database/tables';
 
-/**
- * A phone's account and registration in one snapshot. Nothing comes back once the
- * session has ended, and `phone_id` is null when the phone is not registered to it.
- */
-export const readStanding = (
+/** A phone's account and registration in one snapshot. */
+export interface Standing extends AccountRow, Pick<SessionRow, 'last_seen_at'> {
+  /** This and the rest are null when the phone is not registered to the session. */
+  phone_id: string | null;
+  acked_seq: number | null;
+  tags_changes: number | null;
+  plans_changes: number | null;
+  test_pushes: number | null;
+}
+
+/** Nothing comes back once the session has ended. */
+export async function readStanding(
   queries: Queries,
   sessionHash: string,
   tokenHash: string,
-) =>
-  queries
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
-    .leftJoin('phones', join =>
-      join
-        .onRef('phones.session_hash', '=', 'sessions.token_hash')
-        .on('phones.token_hash', '=', tokenHash),
-    )
-    .selectAll('accounts')
-    .select([
-      'last_seen_at',
-      'phones.id as phone_id',
-      'acked_seq',
-      'tags_changes',
-      'plans_changes',
-      'test_pushes',
-    ])
-    .where('sessions.token_hash', '=', sessionHash)
-    .executeTakeFirst();
-
-export type Standing = NonNullable<Awaited<ReturnType<typeof readStanding>>>;
+) {
+  // As text: every phone asks after a restart, and building this query costs more than running it.
+  const { rows } = await sql<Standing>`
+    select accounts.*, last_seen_at, phones.id as phone_id,
+      acked_seq, tags_changes, plans_changes, test_pushes
+    from sessions
+    join accounts on accounts.id = sessions.account_id
+    left join phones on phones.session_hash = sessions.token_hash and phones.token_hash = ${tokenHash}
+    where sessions.token_hash = ${sessionHash}`.execute(queries);
+  return rows[0];
+}

@@ -12,6 +12,7 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import { keepAlive } from '../../accounts/sessions';
 import type { Context } from '../../core/context';
 import { hashSecret } from '../../core/secrets';
+import { Turnstile } from '../../core/turnstile';
 import { Feed } from './feed';
 import { CLOSE, PhoneSocket } from './phoneSocket';
 import { readStanding } from './standing';
@@ -25,15 +26,21 @@ interface Link {
   feed: Feed | null;
 }
 
+/** Handshakes and sign-ins, which cost about a tenth of a millisecond each. */
+const ARRIVALS_PER_TURN = 16;
+
 const ignore = () => {};
 
 /** Accepts phones at the stream's address, answers their frames and drops silent ones. */
 export class StreamServer {
   private readonly links = new Set<Link>();
+  private readonly arrivals = new Turnstile(ARRIVALS_PER_TURN);
   private readonly server = new WebSocketServer({
     noServer: true,
     path: STREAM_PATH,
     maxPayload: LIMITS.phoneFrameBytes,
+    verifyClient: (_, proceed) =>
+      void this.arrivals.pass().then(() => proceed(true)),
   });
 
   constructor(
@@ -120,6 +127,7 @@ export class StreamServer {
   private async admit(link: Link, hello: { session: string; device: string }) {
     const { context } = this;
     const { socket } = link;
+    await this.arrivals.pass();
     const sessionHash = hashSecret(hello.session);
     const tokenHash = hashSecret(hello.device);
     const standing = await readStanding(
