@@ -17,7 +17,10 @@ readdirSync('dist')
   .forEach(name => rmSync(`dist/${name}`));
 
 const { metafile } = await build({
-  entryPoints: { 'sensor-alert': 'server/src/main.ts' },
+  entryPoints: {
+    'sensor-alert': 'server/src/main.ts',
+    recording: 'server/src/recordingMain.ts',
+  },
   outdir: 'dist',
   bundle: true,
   splitting: true,

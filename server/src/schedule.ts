@@ -34,6 +34,9 @@ export async function startChores(context: Context, parts: Parts) {
     context.attempts.forgetEnded(now());
     parts.reports.rate.forgetEnded(now());
   });
+  void chores.every(10 * SECOND_MS, 'stop an idle recording thread', () =>
+    parts.reports.thread?.stopIfIdle(),
+  );
   void chores.every(HOUR_MS, 'purge old data', async () => {
     await purgeIdleSessions(context);
     await purgeExpiredResetLinks(context);

@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { SECOND_MS, STREAM_TIMING } from '@sensor-alert/contract';
+import { bulletinOf } from './alerts/stream/bulletin';
 import { StreamServer, type StreamTiming } from './alerts/stream/streamServer';
 import { Switchboard } from './alerts/stream/switchboard';
 import { Chores } from './core/chores';
@@ -15,6 +16,7 @@ import type { Clock } from './core/time';
 import { addRoutes } from './routes';
 import { startChores, type Parts } from './schedule';
 import { OfflineWatch } from './tags/offlineWatch';
+import { RecordingThread, type ThreadOptions } from './tags/recordingThread';
 import { ReportQueue } from './tags/reportQueue';
 import { reportRoutes } from './tags/reportRoutes';
 
@@ -24,6 +26,8 @@ export interface ServerOptions {
   log: Log;
   /** The built browser app. */
   webDir?: string;
+  /** For a SQLite database in `DATA_DIR`. */
+  recordingThread?: ThreadOptions;
   now?: Clock;
   sendMail?: SendMail;
   streamTiming?: StreamTiming;
@@ -73,11 +77,14 @@ export class AlertServer {
     const context = createContext(options);
     const offlineWatch = new OfflineWatch(context);
     const switchboard = new Switchboard(context);
+    const thread = options.recordingThread
+      ? new RecordingThread(context, switchboard, options.recordingThread)
+      : null;
     this.context = context;
     this.parts = {
       offlineWatch,
       switchboard,
-      reports: new ReportQueue(context, offlineWatch),
+      reports: new ReportQueue(context, offlineWatch, thread),
       streams: new StreamServer(context, switchboard, streamTiming),
     };
     this.listener = createListener(log, settings);
@@ -91,7 +98,7 @@ export class AlertServer {
   async start() {
     const { context, parts, listener, tagListener } = this;
     const { database, settings } = context;
-    database.onNews = news => parts.switchboard.pass(news);
+    database.onNews = news => parts.switchboard.pass(bulletinOf(news));
     await database.engine.peers?.listen(id => parts.switchboard.wake(id));
     await addRoutes(listener, context, parts.reports, this.options.webDir);
     parts.streams.attachTo(listener.server);
@@ -136,6 +143,7 @@ export class AlertServer {
 
     await parts.reports.settled();
     await context.chores.stop();
+    await parts.reports.thread?.stop();
     await context.chores.once('save cursors and sightings', async () => {
       await context.cursors.save();
       await context.sightings.save();

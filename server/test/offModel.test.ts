@@ -4,9 +4,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '@sensor-alert/contract';
 import fc from 'fast-check';
+import { SQLITE_ONLY } from './support/databases';
 import { OffModel } from './support/offModel';
 import { Phone } from './support/phone';
-import { TestServer } from './support/testServer';
+import { ALWAYS_IN_A_RUSH, TestServer } from './support/testServer';
 import { until } from './support/waiting';
 
 const RUNS = Number(process.env.OFF_MODEL_RUNS ?? 200);
@@ -196,8 +197,7 @@ class Run {
   }
 }
 
-test('whatever happens, Off pushes nothing, loses no history, and costs no owed push', async t => {
-  const server = await TestServer.start(t);
+async function checkRandomDays(server, numRuns) {
   const [owner, twin] = [await server.signUp(), await server.signUp()];
   await twin.setMode('ALERT');
 
@@ -218,8 +218,21 @@ test('whatever happens, Off pushes nothing, loses no history, and costs no owed 
   });
   await fc.assert(property, {
     seed: 2027,
-    numRuns: RUNS,
+    numRuns,
     endOnFailure: true,
     includeErrorInReport: true,
   });
+}
+
+test('whatever happens, Off pushes nothing, loses no history, and costs no owed push', async t => {
+  await checkRandomDays(await TestServer.start(t), RUNS);
 });
+
+test(
+  'the same holds when the recording thread commits',
+  SQLITE_ONLY,
+  async t => {
+    const server = await TestServer.start(t, {}, ALWAYS_IN_A_RUSH);
+    await checkRandomDays(server, Math.ceil(RUNS / 5));
+  },
+);

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { Database } from '../core/database/database';
 import { createLog } from '../core/log';
 import { assertSafeToServe, loadSettings } from '../core/settings';
@@ -5,13 +6,21 @@ import { hasTags } from '../tags/provisioning';
 import { runServer } from './runServer';
 import { commandPrefix, say } from './terminal';
 
+/** The build puts it beside this code. */
+const RECORDING_SCRIPT = new URL('recording.js', import.meta.url);
+
 export async function serve() {
   const settings = loadSettings();
   assertSafeToServe(settings);
   const log = createLog();
   const database = await Database.open(settings, log);
   const isEmpty = !(await hasTags(database));
-  const server = await runServer({ settings, database, log });
+  // With two cores, the second thread only takes time from the network's work.
+  const recordingThread =
+    database.engine.name === 'sqlite' && availableParallelism() > 2
+      ? { script: RECORDING_SCRIPT }
+      : undefined;
+  const server = await runServer({ settings, database, log, recordingThread });
 
   say(`Sensor Alert is listening on ${server.url}`);
   if (isEmpty) {

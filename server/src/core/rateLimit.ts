@@ -13,7 +13,7 @@ export class RateLimit {
     private readonly what: string,
   ) {}
 
-  /** Returns a refusal past the limit. Synchronous: it runs inside the group commit. */
+  /** Returns a refusal past the limit. */
   spend(key: string, now: number) {
     let window = this.windows.get(key);
     if (!window || window.endsAt <= now) {
@@ -27,6 +27,10 @@ export class RateLimit {
         { retryAfterMs: window.endsAt - now },
       );
     }
+  }
+
+  forget(key: string) {
+    this.windows.delete(key);
   }
 
   forgetEnded(now: number) {

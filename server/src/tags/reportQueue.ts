@@ -5,20 +5,20 @@ import { isRefusedRow } from '../core/database/errorCodes';
 import { RateLimit } from '../core/rateLimit';
 import { Refusal } from '../core/refusal';
 import { hashSecret } from '../core/secrets';
-import { Ledger } from './ledger';
 import type { OfflineWatch } from './offlineWatch';
+import { recordGroup, type Arrival, type OnStored } from './recording';
+import type { RecordingThread } from './recordingThread';
 import { keyOfTypedId } from './tagRows';
-import { takeNewReadings } from './takenReadings';
 
 const REPORTS_PER_COMMIT = 256;
 /** Past this, the database is not keeping up, and tags are better off retrying. */
 const MOST_WAITING = 20_000;
 
 interface Waiting {
-  tagKey: string;
-  secretHash: string;
-  report: TagReport;
-  receivedAt: number;
+  arrival: Arrival;
+  /** With the secret in it, a stranger cannot use up a tag's rate. */
+  rateKey: string;
+  overRate: Refusal | undefined;
   /** Called once, with nothing when the report is on disk. */
   answer: (refusal?: Refusal) => void;
 }
@@ -27,6 +27,9 @@ const unavailable = () =>
   new Refusal('UNAVAILABLE', 'The report was not stored. Send it again', {
     retryAfterMs: SECOND_MS,
   });
+
+const unauthorized = () =>
+  new Refusal('UNAUTHORIZED', 'Unknown tag or wrong secret');
 
 /** Commits the reports that arrive together in one transaction, and so with one disk sync. */
 export class ReportQueue {
@@ -37,6 +40,7 @@ export class ReportQueue {
   constructor(
     private readonly context: Context,
     private readonly offlineWatch: OfflineWatch,
+    readonly thread: RecordingThread | null,
   ) {
     const perMinute = context.settings.TAG_REPORTS_PER_MINUTE;
     this.rate = new RateLimit(perMinute, 'reports from this tag');
@@ -51,11 +55,20 @@ export class ReportQueue {
     if (this.waiting.length >= MOST_WAITING) {
       return answer(unavailable());
     }
+    const tagKey = keyOfTypedId(tagId);
+    const secretHash = hashSecret(secret);
+    const receivedAt = this.context.now();
+    const rateKey = tagKey + secretHash;
+    const overRate = this.rate.spend(rateKey, receivedAt);
     this.waiting.push({
-      tagKey: keyOfTypedId(tagId),
-      secretHash: hashSecret(secret),
-      report,
-      receivedAt: this.context.now(),
+      arrival: {
+        tagKey,
+        secretHash,
+        report: overRate ? null : report,
+        receivedAt,
+      },
+      rateKey,
+      overRate,
       answer,
     });
     this.draining ??= this.drain();
@@ -66,28 +79,43 @@ export class ReportQueue {
   }
 
   private async drain() {
-    do {
-      await nextTurn();
-      await this.commit(this.waiting.splice(0, REPORTS_PER_COMMIT));
-    } while (this.waiting.length > 0);
+    const { waiting } = this;
+    let beingAnswered = 0;
+    await nextTurn();
+    while (waiting.length > 0) {
+      const thread = this.thread?.takesOver(waiting.length)
+        ? this.thread
+        : null;
+      // Half of those under way, so that each thread always has a group to work on.
+      const share = thread
+        ? Math.ceil((waiting.length + beingAnswered) / 2)
+        : waiting.length;
+      const group = waiting.splice(0, Math.min(share, REPORTS_PER_COMMIT));
+      await this.commit(group, thread);
+      beingAnswered = group.length;
+      if (!thread || waiting.length === 0) {
+        await nextTurn();
+      }
+    }
     this.draining = null;
   }
 
-  private async commit(group: Waiting[]) {
+  private async commit(group: Waiting[], thread: RecordingThread | null) {
     const { database, now, log } = this.context;
-    let refusals: (Refusal | undefined)[];
+    const arrivals = group.map(({ arrival }) => arrival);
+    const onStored: OnStored = areGenuine =>
+      group.forEach((waiting, index) =>
+        areGenuine[index]
+          ? waiting.answer(waiting.overRate)
+          : this.turnDown(waiting, unauthorized()),
+      );
     try {
-      refusals = await database.transact(async transaction => {
-        const tagKeys = group.map(({ tagKey }) => tagKey);
-        const ledger = await Ledger.open(transaction, tagKeys, now);
-        const outcomes = group.map(waiting => this.record(ledger, waiting));
-        await ledger.save();
-        return outcomes;
-      });
+      await (thread?.record(arrivals, onStored) ??
+        recordGroup(database, now, arrivals, onStored));
     } catch (err) {
       if (isRefusedRow(err) && group.length > 1) {
         for (const waiting of group) {
-          await this.commit([waiting]);
+          await this.commit([waiting], null);
         }
         return;
       }
@@ -95,33 +123,13 @@ export class ReportQueue {
       if (!isRefusedRow(err)) {
         this.offlineWatch.restartGrace();
       }
-      refusals = group.map(unavailable);
+      group.forEach(waiting => this.turnDown(waiting, unavailable()));
     }
-    group.forEach(({ answer }, index) => answer(refusals[index]));
   }
 
-  private record(ledger: Ledger, waiting: Waiting) {
-    const { tagKey, secretHash, report, receivedAt } = waiting;
-    const tag = ledger.tags.get(tagKey);
-    if (tag?.secret_hash !== secretHash) {
-      return new Refusal('UNAUTHORIZED', 'Unknown tag or wrong secret');
-    }
-    const refusal = this.rate.spend(tagKey, receivedAt);
-    if (refusal) {
-      return refusal;
-    }
-    if ('readings' in report) {
-      const { fresh, takenSeqs } = takeNewReadings(tag.taken_seqs, report);
-      tag.taken_seqs = takenSeqs;
-      // A retry brings no reading, but does show that the tag is alive.
-      for (const reading of fresh.length > 0 ? fresh : [{}]) {
-        ledger.observe(tag, reading, receivedAt);
-      }
-    } else {
-      ledger.observe(tag, report, receivedAt);
-    }
-    if (tag.offline_check_at === null) {
-      ledger.scheduleOfflineCheck(tag, receivedAt + tag.offline_after_ms);
-    }
+  /** Only a secret that was found right is worth a place in memory. */
+  private turnDown({ rateKey, answer }: Waiting, refusal: Refusal) {
+    this.rate.forget(rateKey);
+    answer(refusal);
   }
 }

@@ -7,6 +7,14 @@ import { Client } from './client';
 import { emptyStorage } from './databases';
 import { NO_RATE_LIMITS } from './settings';
 
+/** Options that give even a lone report to the recording thread, as last built. */
+export const ALWAYS_IN_A_RUSH = {
+  recordingThread: {
+    script: new URL('../../../dist/recording.js', import.meta.url),
+    rushFrom: 1,
+  },
+};
+
 /** The real server inside the test's process, on a clock that moves only when told to. */
 export class TestServer extends Client {
   time = Date.parse('2027-03-01T12:00:00Z');

@@ -1,14 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { composeTestPush, LIMITS, STREAM_CLOSE } from '@sensor-alert/contract';
+import { composeTestPush, STREAM_CLOSE } from '@sensor-alert/contract';
 import { toUser } from '../../accounts/accountRows';
 import type { Context } from '../../core/context';
-import type { News } from '../../core/database/database';
-import { toTag } from '../../tags/tagRows';
-import { changesFor, owedAfter, readBacklog } from '../outbox';
+import { owedAfter, readBacklog } from '../outbox';
+import { changesFrame, type Bulletin } from './bulletin';
 import type { PhoneSocket } from './phoneSocket';
 import { readStanding, type Standing } from './standing';
 
-export interface Credentials {
+interface Credentials {
   sessionHash: string;
   tokenHash: string;
 }
@@ -51,19 +50,19 @@ export class Feed {
   }
 
   /** New events go out straight from their commit when nothing else has changed. */
-  take({ account, events, tags }: News) {
-    this.newestRevision = Math.max(this.newestRevision, account.revision);
+  take(bulletin: Bulletin) {
+    this.newestRevision = Math.max(this.newestRevision, bulletin.revision);
     if (
+      bulletin.frame &&
       !this.isCatchingUp &&
-      account.revision === this.told.revision &&
-      events[0]?.seq === this.sentSeq + 1 &&
-      events.length <= LIMITS.changesPerFrame &&
+      bulletin.revision === this.told.revision &&
+      bulletin.after_seq === this.sentSeq &&
       !this.socket.isCongested
     ) {
-      this.sendChanges({ account, events, tags }, false);
-      this.sentSeq = account.last_seq;
+      this.sendChanges(bulletin.frame, false);
+      this.sentSeq = bulletin.last_seq;
     }
-    if (this.isBehind(account) || this.socket.isCongested) {
+    if (this.isBehind(bulletin) || this.socket.isCongested) {
       this.wake();
     }
   }
@@ -119,7 +118,8 @@ export class Feed {
     if (!backlog || hasOtherChanges) {
       return false;
     }
-    this.sendChanges({ ...backlog, account: standing }, backlog.more);
+    const news = { ...backlog, account: standing };
+    this.sendChanges(changesFrame(news, backlog.more), backlog.more);
     this.sentSeq = backlog.throughSeq;
     return backlog.more;
   }
@@ -141,15 +141,9 @@ export class Feed {
     }
   }
 
-  private sendChanges({ account, events, tags }: News, more: boolean) {
-    const changes = changesFor(events, tags, account);
-    if (changes.length > 0) {
-      this.socket.send({
-        type: 'changes',
-        changes,
-        tags: tags.map(toTag),
-        more,
-      });
+  private sendChanges(frame: string | null, more: boolean) {
+    if (frame) {
+      this.socket.sendText(frame);
     } else if (this.hasPromisedMore && !more) {
       // The rest of the backlog went with a removed tag. A ping ends the phone's wait.
       this.socket.send({ type: 'ping' });

@@ -46,7 +46,11 @@ export class PhoneSocket {
   }
 
   send(frame: ServerFrame) {
-    this.socket.send(JSON.stringify(frame));
+    this.sendText(JSON.stringify(frame));
+  }
+
+  sendText(text: string) {
+    this.socket.send(text);
     this.cutIfOverflowing();
   }
 

@@ -1,6 +1,6 @@
 import { chunks } from '../../core/chunks';
 import type { Context } from '../../core/context';
-import type { News } from '../../core/database/database';
+import type { Bulletin } from './bulletin';
 import type { Feed } from './feed';
 
 /** Tabs of one browser share a push token, and a phone's dead links linger for a while. */
@@ -31,8 +31,8 @@ export class Switchboard {
     }
   }
 
-  pass(news: News) {
-    this.feedsOf(news.account.id).forEach(feed => feed.take(news));
+  pass(bulletin: Bulletin) {
+    this.feedsOf(bulletin.id).forEach(feed => feed.take(bulletin));
   }
 
   wake(accountId: string) {

@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { closeSync, existsSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -111,7 +111,8 @@ function bulkRowsOn(prepare: Prepare): BulkRows {
 }
 
 export function openSqlite(file: string): Engine {
-  if (file !== IN_MEMORY) {
+  // Closing any handle of a file that is in use would drop this process's locks on it.
+  if (file !== IN_MEMORY && !existsSync(file)) {
     // SQLite gives its WAL files the permissions of this one.
     closeSync(openSync(file, 'a', 0o600));
   }

@@ -3,6 +3,7 @@ import { createSecureContext } from 'node:tls';
 import { LIMITS, SECOND_MS } from '@sensor-alert/contract';
 import Fastify, {
   type FastifyBaseLogger,
+  type FastifyBodyParser,
   type FastifyInstance,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
@@ -40,6 +41,17 @@ function readCertificate({ TLS_CERT, TLS_KEY }: Transport) {
   }
 }
 
+const parseJson: FastifyBodyParser<string> = (_, body, done) => {
+  const text = body.trim();
+  let parsed: unknown;
+  try {
+    parsed = text === '' ? undefined : JSON.parse(text);
+  } catch {
+    return done(new Refusal('INVALID_INPUT', 'body: Send valid JSON'));
+  }
+  done(null, parsed);
+};
+
 function refuseJsonSchema(): never {
   throw new Error('Routes are described with zod, not with JSON Schema');
 }
@@ -66,17 +78,10 @@ export function createListener(log: Log, transport: Transport = {}): Routes {
 
   // Sensors label their JSON in many ways, or not at all.
   listener.removeAllContentTypeParsers();
-  listener.addContentTypeParser('*', { parseAs: 'string' }, (_, body, done) => {
-    const text = String(body).trim();
-    let parsed: unknown;
-    try {
-      parsed = text === '' ? undefined : JSON.parse(text);
-    } catch {
-      return done(new Refusal('INVALID_INPUT', 'body: Send valid JSON'));
-    }
-    done(null, parsed);
-  });
-
+  // Fastify finds the parser of a named type faster than that of any type.
+  for (const type of ['application/json', '*']) {
+    listener.addContentTypeParser(type, { parseAs: 'string' }, parseJson);
+  }
   listener.setValidatorCompiler(validatorFor);
   // Response schemas type the handlers and fill the OpenAPI page; checking them again would only cost time.
   listener.setSerializerCompiler(() => JSON.stringify);

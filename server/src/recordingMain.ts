@@ -1,0 +1,39 @@
+// What runs in the thread of tags/recordingThread.ts.
+import { parentPort, workerData } from 'node:worker_threads';
+import { bulletinOf, type Bulletin } from './alerts/stream/bulletin';
+import { Database } from './core/database/database';
+import { errorCodeOf } from './core/database/errorCodes';
+import { openSqlite } from './core/database/sqlite';
+import { recordGroup } from './tags/recording';
+import type { Order, Outcome } from './tags/recordingThread';
+
+const server = parentPort!;
+const database = new Database(openSqlite(workerData));
+
+async function carryOut({ group, now }: Order): Promise<Outcome> {
+  const stored = { areGenuine: [] as boolean[], bulletins: [] as Bulletin[] };
+  database.onNews = news => stored.bulletins.push(bulletinOf(news));
+  try {
+    await recordGroup(
+      database,
+      () => now,
+      group,
+      areGenuine => {
+        stored.areGenuine = areGenuine;
+      },
+    );
+    return stored;
+  } catch (error) {
+    return { failure: { message: String(error), code: errorCodeOf(error) } };
+  }
+}
+
+server.on('message', async (order: string | null) => {
+  if (order) {
+    server.postMessage(await carryOut(JSON.parse(order)));
+  } else {
+    await database.close();
+    server.close();
+  }
+});
+server.postMessage('ready');
