@@ -39,8 +39,9 @@ export class StreamServer {
     noServer: true,
     path: STREAM_PATH,
     maxPayload: LIMITS.phoneFrameBytes,
-    verifyClient: (_, proceed) =>
-      void this.arrivals.pass().then(() => proceed(true)),
+    verifyClient: (_, proceed) => {
+      void this.arrivals.pass().then(() => proceed(true));
+    },
   });
 
   constructor(
