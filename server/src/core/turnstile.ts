@@ -1,3 +1,5 @@
+import type { Duplex } from 'node:stream';
+
 /** Lets a few callers through per turn of the event loop, so that a crowd holds up no alert. */
 export class Turnstile {
   private readonly waiting: (() => void)[] = [];
@@ -8,6 +10,17 @@ export class Turnstile {
     return new Promise<void>(resolve => {
       if (this.waiting.push(resolve) === 1) {
         setImmediate(this.turn);
+      }
+    });
+  }
+
+  /** Has the present listeners of a stream's end wait for their turn. */
+  deferEnd(stream: Duplex) {
+    const listeners = stream.listeners('end');
+    stream.removeAllListeners('end').on('end', async () => {
+      await this.pass();
+      if (!stream.destroyed) {
+        listeners.forEach(listener => listener.call(stream));
       }
     });
   }

@@ -26,21 +26,21 @@ interface Link {
   feed: Feed | null;
 }
 
-/** Handshakes and sign-ins, which cost about a tenth of a millisecond each. */
-const ARRIVALS_PER_TURN = 16;
+/** After a restart of a proxy, every link ends, shakes hands and says hello at once, at a tenth of a millisecond a step. */
+const LINK_STEPS_PER_TURN = 16;
 
 const ignore = () => {};
 
 /** Accepts phones at the stream's address, answers their frames and drops silent ones. */
 export class StreamServer {
   private readonly links = new Set<Link>();
-  private readonly arrivals = new Turnstile(ARRIVALS_PER_TURN);
+  private readonly turnstile = new Turnstile(LINK_STEPS_PER_TURN);
   private readonly server = new WebSocketServer({
     noServer: true,
     path: STREAM_PATH,
     maxPayload: LIMITS.phoneFrameBytes,
     verifyClient: (_, proceed) => {
-      void this.arrivals.pass().then(() => proceed(true));
+      void this.turnstile.pass().then(() => proceed(true));
     },
   });
 
@@ -52,7 +52,10 @@ export class StreamServer {
 
   attachTo(httpServer: Server) {
     httpServer.on('upgrade', (request, connection, head) =>
-      this.server.handleUpgrade(request, connection, head, this.accept),
+      this.server.handleUpgrade(request, connection, head, webSocket => {
+        this.turnstile.deferEnd(connection);
+        this.accept(webSocket);
+      }),
     );
   }
 
@@ -86,7 +89,7 @@ export class StreamServer {
     clearTimeout(patience);
   }
 
-  private readonly accept = (webSocket: WebSocket) => {
+  private accept(webSocket: WebSocket) {
     const socket = new PhoneSocket(
       webSocket,
       this.context.log,
@@ -109,7 +112,7 @@ export class StreamServer {
         this.switchboard.disconnect(link.feed);
       }
     });
-  };
+  }
 
   private answer(link: Link, frame: PhoneFrame) {
     const { socket } = link;
@@ -128,7 +131,7 @@ export class StreamServer {
   private async admit(link: Link, hello: { session: string; device: string }) {
     const { context } = this;
     const { socket } = link;
-    await this.arrivals.pass();
+    await this.turnstile.pass();
     const sessionHash = hashSecret(hello.session);
     const tokenHash = hashSecret(hello.device);
     const standing = await readStanding(
