@@ -1,8 +1,13 @@
 import type { Duplex } from 'node:stream';
 
+/** However often it is told to give way, it lets callers through this often. */
+const LONGEST_HOLD_MS = 20;
+
 /** Lets a few callers through per turn of the event loop, so that a crowd holds up no alert. */
 export class Turnstile {
   private readonly waiting: (() => void)[] = [];
+  private isGivingWay = false;
+  private openedAt = 0;
 
   constructor(private readonly perTurn: number) {}
 
@@ -13,6 +18,11 @@ export class Turnstile {
       }
     });
   }
+
+  /** Leaves the next turn to more urgent work. */
+  readonly giveWay = () => {
+    this.isGivingWay = true;
+  };
 
   /** Has the present listeners of a stream's end wait for their turn. */
   deferEnd(stream: Duplex) {
@@ -26,7 +36,12 @@ export class Turnstile {
   }
 
   private readonly turn = () => {
-    this.waiting.splice(0, this.perTurn).forEach(letThrough => letThrough());
+    const now = performance.now();
+    if (!this.isGivingWay || now - this.openedAt > LONGEST_HOLD_MS) {
+      this.openedAt = now;
+      this.waiting.splice(0, this.perTurn).forEach(letThrough => letThrough());
+    }
+    this.isGivingWay = false;
     if (this.waiting.length > 0) {
       setImmediate(this.turn);
     }

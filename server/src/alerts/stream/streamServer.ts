@@ -51,6 +51,8 @@ export class StreamServer {
   ) {}
 
   attachTo(httpServer: Server) {
+    // Node accepts one connection a turn, and a tag may be waiting behind the phones.
+    httpServer.on('connection', this.turnstile.giveWay);
     httpServer.on('upgrade', (request, connection, head) =>
       this.server.handleUpgrade(request, connection, head, webSocket => {
         this.turnstile.deferEnd(connection);
