@@ -11,6 +11,7 @@ import type { RecordingThread } from './recordingThread';
 import { keyOfTypedId } from './tagRows';
 
 const REPORTS_PER_COMMIT = 256;
+const LONGEST_GATHER_MS = 8;
 /** Past this, the database is not keeping up, and tags are better off retrying. */
 const MOST_WAITING = 20_000;
 
@@ -78,10 +79,25 @@ export class ReportQueue {
     await this.draining;
   }
 
+  /**
+   * Waits for a turn that brings no report. Node accepts one connection a turn, so
+   * tags that connect anew would otherwise each get a disk sync of their own.
+   */
+  private async gather() {
+    const until = performance.now() + LONGEST_GATHER_MS;
+    let count;
+    // The first wait may end with the turn that is under way.
+    await nextTurn();
+    do {
+      count = this.waiting.length;
+      await nextTurn();
+    } while (this.waiting.length > count && performance.now() < until);
+  }
+
   private async drain() {
     const { waiting } = this;
     let beingAnswered = 0;
-    await nextTurn();
+    await this.gather();
     while (waiting.length > 0) {
       const thread = this.thread?.takesOver(waiting.length)
         ? this.thread
@@ -94,7 +110,7 @@ export class ReportQueue {
       await this.commit(group, thread);
       beingAnswered = group.length;
       if (!thread || waiting.length === 0) {
-        await nextTurn();
+        await this.gather();
       }
     }
     this.draining = null;
