@@ -1,9 +1,24 @@
-import { defineConfig } from 'vite';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { defineConfig, type Plugin } from 'vite';
 
 const SOURCES = ['.tsx', '.ts', '.mjs', '.js'];
 
+/** The server sends these copies, which are a third of the size, to browsers that take them. */
+const gzippedCopies: Plugin = {
+  name: 'gzipped-copies',
+  writeBundle({ dir = '' }, files) {
+    for (const name of Object.keys(files).filter(n => /\.(js|ttf)$/.test(n))) {
+      const path = join(dir, name);
+      writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+    }
+  },
+};
+
 export default defineConfig({
   root: 'web',
+  plugins: [gzippedCopies],
   resolve: {
     alias: { 'react-native': 'react-native-web' },
     extensions: [...SOURCES.map(end => `.web${end}`), ...SOURCES, '.json'],

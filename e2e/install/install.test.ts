@@ -54,6 +54,11 @@ async function assertWorkingInstall(t, folder, prefix, cli) {
 
   const [script] = /\/assets\/[^"]+\.js/.exec(await owner.get('/'));
   assert.match(await owner.get(script), /Alerts are off/);
+  const { headers } = await fetch(owner.server.url + script, {
+    method: 'HEAD',
+    headers: { 'accept-encoding': 'gzip' },
+  });
+  assert.equal(headers.get('content-encoding'), 'gzip');
   assert.ok((await owner.get('/docs/json')).paths['/me/mode']);
 }
 

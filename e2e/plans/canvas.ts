@@ -2,11 +2,10 @@ import type { Page } from 'playwright-core';
 
 export type Spot = [x: number, y: number];
 
-const between = (
-  [x1, y1]: Spot,
-  [x2, y2]: Spot,
-  share: number,
-): Spot => [x1 + (x2 - x1) * share, y1 + (y2 - y1) * share];
+const between = ([x1, y1]: Spot, [x2, y2]: Spot, share: number): Spot => [
+  x1 + (x2 - x1) * share,
+  y1 + (y2 - y1) * share,
+];
 
 export const wallsOf = (page: Page) =>
   page.getByTestId('plan-canvas').getByTestId('walls').first();

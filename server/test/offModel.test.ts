@@ -1,5 +1,5 @@
 // Two households live through the same random days. One stays in Alert; the other
-// changes mode, and its two phones come and go. OFF_MODEL_RUNS sets how many runs.
+// changes mode, and its two phones come and go. OFF_MODEL_RUNS sets how many runs, and SEED which.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '@sensor-alert/contract';
@@ -217,7 +217,7 @@ async function checkRandomDays(server, numRuns) {
     }
   });
   await fc.assert(property, {
-    seed: 2027,
+    seed: Number(process.env.SEED ?? 2027),
     numRuns,
     endOnFailure: true,
     includeErrorInReport: true,

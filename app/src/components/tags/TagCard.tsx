@@ -1,8 +1,8 @@
-import type { Tag } from '@sensor-alert/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { openTag } from '../../navigation/openTag';
+import { selectTag, useHouseholdState } from '../../store';
 import { space, usePalette } from '../../theme';
 import { AppText, Panel, StatusIcon, Tappable } from '../common';
 import { sensorLook } from './sensorTypes';
@@ -11,15 +11,21 @@ import { TagPicture } from './TagPicture';
 import { useTagPhoto } from './useTagPhoto';
 
 interface TagCardProps {
-  tag: Tag;
+  tagId: string;
 }
 
-export const TagCard = memo(function TagCardView({ tag }: TagCardProps) {
-  const tone = usePalette().status[tag.status];
-  const photoUri = useTagPhoto(tag.id);
+export const TagCard = memo(function TagCardView({ tagId }: TagCardProps) {
+  const palette = usePalette();
+  const tag = useHouseholdState(state => selectTag(state, tagId));
+  const photoUri = useTagPhoto(tagId);
+  const today = useToday();
+  if (!tag) {
+    return null;
+  }
+  const tone = palette.status[tag.status];
   const sensor = sensorLook(tag.sensorType).label;
   const status = statusInWords(tag);
-  const change = changeInWords(tag, useToday());
+  const change = changeInWords(tag, today);
 
   return (
     <Tappable

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Tag } from '@sensor-alert/contract';
 import { FlatList, type ListRenderItem } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import {
-  listUnderAddButton,
   AddButton,
   EmptyNotice,
+  listUnderAddButton,
   ScreenFrame,
 } from '../../components/common';
 import { TagCard } from '../../components/tags/TagCard';
@@ -13,11 +13,17 @@ import { useOrphanPhotoSweep } from '../../components/tags/useOrphanPhotoSweep';
 import { useTagRefresh } from '../../components/tags/useTagRefresh';
 import { selectTags, useHouseholdState } from '../../store';
 
-const renderTag: ListRenderItem<Tag> = ({ item }) => <TagCard tag={item} />;
+const renderTag: ListRenderItem<string> = ({ item }) => (
+  <TagCard tagId={item} />
+);
 
 export function DevicesScreen() {
   const navigation = useNavigation();
-  const tags = useHouseholdState(selectTags);
+  // Only the IDs, so that a door's event redraws its card and not the list.
+  const tagIds = useHouseholdState(
+    state => selectTags(state).map(({ id }) => id),
+    shallowEqual,
+  );
   const isLoaded = useHouseholdState(state => state.tags.loaded);
   const refreshControl = useTagRefresh();
   useOrphanPhotoSweep();
@@ -30,7 +36,8 @@ export function DevicesScreen() {
     <ScreenFrame scroll={false}>
       <FlatList
         testID="tag-list"
-        data={tags}
+        data={tagIds}
+        keyExtractor={id => id}
         renderItem={renderTag}
         refreshControl={refreshControl}
         contentContainerStyle={listUnderAddButton}
@@ -47,7 +54,7 @@ export function DevicesScreen() {
           )
         }
       />
-      {tags.length > 0 && <AddButton {...add} />}
+      {tagIds.length > 0 && <AddButton {...add} />}
     </ScreenFrame>
   );
 }

@@ -3,9 +3,9 @@ import { LIMIT_MESSAGES, LIMITS, type FloorPlan } from '@sensor-alert/contract';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import {
-  listUnderAddButton,
   AddButton,
   EmptyNotice,
+  listUnderAddButton,
   NameSheet,
   ScreenFrame,
   showToast,
