@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { until } from '../server/test/support/waiting';
 import {
   modeButton,
   openTab,
@@ -81,4 +82,28 @@ test('a reload keeps the session and the screen, and Back still works', async ()
 
   await page.getByLabel(/back$/i).click();
   await settledOn(page, 'Safe');
+});
+
+test('the whole screen follows a change to dark or light, also while doors move', async () => {
+  const account = await server.createAccount();
+  const door = await account.fitTag('Back door');
+  await account.setMode('OFF');
+  const page = await newPhone(account, { colorScheme: 'light' });
+  const CARD = { dark: 'rgb(30, 41, 59)', light: 'rgb(255, 255, 255)' };
+  // No event redraws the tab bar, so it changes only if it hears of the change.
+  const tabBarColour = () =>
+    page.evaluate(
+      `getComputedStyle(document.querySelector('[role=tablist]')).backgroundColor`,
+    );
+
+  for (let change = 0; change < 12; change++) {
+    const colorScheme = change % 2 ? 'light' : 'dark';
+    await (change % 2 ? door.close() : door.open());
+    await page.emulateMedia({ colorScheme });
+
+    await until(
+      colorScheme,
+      async () => (await tabBarColour()) === CARD[colorScheme],
+    );
+  }
 });

@@ -1,3 +1,4 @@
 export * from './looks';
 export * from './metrics';
 export * from './palette';
+export * from './usePalette';

@@ -1,5 +1,4 @@
 import type { TagStatus } from '@sensor-alert/contract';
-import { useColorScheme } from 'react-native';
 
 /** `mark` is for dots and stripes; `text` is readable on `tint`, cards and the page. */
 export interface Tone {
@@ -69,7 +68,3 @@ const dark: Palette = {
 };
 
 export const palettes = { light, dark };
-
-export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? dark : light;
-}
