@@ -10,7 +10,7 @@ import { ServerProcess } from './support/serverProcess';
 import { household } from './support/testServer';
 import { until } from './support/waiting';
 
-/** Keeps eight reports in flight until the server goes away. Resolves with how many events it acknowledged. */
+/** Keeps a rush of reports in flight until the server goes away. Resolves with how many events it acknowledged. */
 async function reportUntilGone(door) {
   let acknowledged = 0;
   const sender = async () => {
@@ -18,7 +18,7 @@ async function reportUntilGone(door) {
       acknowledged += 2;
     }
   };
-  await Promise.all(Array.from({ length: 8 }, sender));
+  await Promise.all(Array.from({ length: 32 }, sender));
   return acknowledged;
 }
 
@@ -30,7 +30,7 @@ for (const [signal, exitCode, closeCode] of [
     const server = await ServerProcess.start(t);
     const { owner, door, phone } = await server.household();
     const load = reportUntilGone(door);
-    await until('some load', () => phone.changes.length > 200);
+    await until('some load', () => phone.changes.length > 5000);
     assert.equal((await server.kill(signal)).code, exitCode);
     await phone.closedWith(closeCode);
     const acknowledged = await load;

@@ -26,7 +26,7 @@ interface Link {
   feed: Feed | null;
 }
 
-/** After a restart of a proxy, every link ends, shakes hands and says hello at once, at a tenth of a millisecond a step. */
+/** When a proxy restarts, every link ends, shakes hands and says hello at once. Each is a step. */
 const LINK_STEPS_PER_TURN = 16;
 
 const ignore = () => {};
