@@ -14,6 +14,13 @@ import type { ReportQueue } from './reportQueue';
 
 const READING_FIELDS = Object.keys(readingSchema.shape);
 
+// Every alert passes through one of these, and compiled they take a tenth of the time.
+const compiled = {
+  reading: z.compile(readingSchema),
+  bufferedReport: z.compile(bufferedReportSchema),
+  urlReading: z.compile(urlReadingSchema),
+};
+
 function reportIn(body: unknown = {}): TagReport {
   const fields = typeof body === 'object' && body ? Object.keys(body) : [];
   if (fields.includes('readings')) {
@@ -22,7 +29,7 @@ function reportIn(body: unknown = {}): TagReport {
       const message = `readings: A report can hold up to ${LIMITS.readingsPerReport}`;
       throw new Refusal('LIMIT_REACHED', message);
     }
-    return checked(bufferedReportSchema, body, 'body');
+    return checked(compiled.bufferedReport, body, 'body');
   }
   // Taken as a heartbeat, {"state": "open"} would hide every opening behind a healthy tag.
   const misnamed = fields.includes('contact')
@@ -32,7 +39,7 @@ function reportIn(body: unknown = {}): TagReport {
     const message = `${misnamed}: Name this field contact. A reading has ${READING_FIELDS.join(', ')}`;
     throw new Refusal('INVALID_INPUT', message);
   }
-  return checked(readingSchema, body, 'body');
+  return checked(compiled.reading, body, 'body');
 }
 
 /** Shellys add their own query to the URL that they were given, with a second "?". Their word comes last and wins. */
@@ -68,7 +75,7 @@ export function reportRoutes(routes: Routes, reports: ReportQueue) {
       exposeHeadRoute: false,
     },
     (request, reply) => {
-      const query = checked(urlReadingSchema, queryIn(request.url), 'query');
+      const query = checked(compiled.urlReading, queryIn(request.url), 'query');
       const { key = '', state, battery, rssi, firmware } = query;
       const reading = { contact: state, batteryPct: battery, rssi, firmware };
       reply.header('cache-control', 'no-store');

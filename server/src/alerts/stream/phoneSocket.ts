@@ -4,6 +4,7 @@ import {
   type ServerFrame,
 } from '@sensor-alert/contract';
 import type { RawData, WebSocket } from 'ws';
+import * as z from 'zod/mini';
 import type { Log } from '../../core/log';
 
 export const CLOSE = {
@@ -15,6 +16,8 @@ export const CLOSE = {
 /** Above this, events wait in the database and not in memory. */
 const CONGESTED_BYTES = 64 * 1024;
 const MOST_BUFFERED_BYTES = 1024 * 1024;
+
+const compiledFrameSchema = z.compile(phoneFrameSchema);
 
 /** One WebSocket as frames, with bounds on what a slow or broken phone can cost. */
 export class PhoneSocket {
@@ -39,7 +42,7 @@ export class PhoneSocket {
   read(data: RawData): PhoneFrame | undefined {
     this.heardAt = performance.now();
     try {
-      return phoneFrameSchema.parse(JSON.parse(data.toString()));
+      return compiledFrameSchema.parse(JSON.parse(data.toString()));
     } catch {
       this.close(CLOSE.badFrame);
     }
