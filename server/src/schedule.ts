@@ -25,7 +25,12 @@ export async function startChores(context: Context, parts: Parts) {
   void chores.every(500, 'look for silent tags', () =>
     parts.offlineWatch.check(),
   );
-  void chores.every(100, 'save cursors', () => context.cursors.save());
+  void chores.every(100, 'save a few cursors', () =>
+    context.cursors.saveIfFew(),
+  );
+  void chores.every(SECOND_MS, 'save all cursors', () =>
+    context.cursors.save(),
+  );
   void chores.every(SECOND_MS / 2, 'ping phones', () => parts.streams.patrol());
   void chores.every(MINUTE_MS, 'save sightings', () =>
     context.sightings.save(),
