@@ -15,9 +15,9 @@ export async function serve() {
   const log = createLog();
   const database = await Database.open(settings, log);
   const isEmpty = !(await hasTags(database));
-  // With two cores, the second thread only takes time from the network's work.
+  // With one core, a second thread only costs memory.
   const recordingThread =
-    database.engine.name === 'sqlite' && availableParallelism() > 2
+    database.engine.name === 'sqlite' && availableParallelism() > 1
       ? { script: RECORDING_SCRIPT }
       : undefined;
   const server = await runServer({ settings, database, log, recordingThread });
