@@ -11,18 +11,11 @@ const server = parentPort!;
 const database = new Database(openSqlite(workerData));
 
 async function carryOut({ group, now }: Order): Promise<Outcome> {
-  const stored = { areGenuine: [] as boolean[], bulletins: [] as Bulletin[] };
-  database.onNews = news => stored.bulletins.push(bulletinOf(news));
+  const bulletins: Bulletin[] = [];
+  database.onNews = news => bulletins.push(bulletinOf(news));
   try {
-    await recordGroup(
-      database,
-      () => now,
-      group,
-      areGenuine => {
-        stored.areGenuine = areGenuine;
-      },
-    );
-    return stored;
+    const areGenuine = await recordGroup(database, () => now, group);
+    return { areGenuine, bulletins };
   } catch (error) {
     return { failure: { message: String(error), code: errorCodeOf(error) } };
   }

@@ -30,15 +30,8 @@ function take(ledger: Ledger, tag: TagRow, report: TagReport, time: number) {
   }
 }
 
-/** Gets, for each of a committed group, whether it had its tag's secret. */
-export type OnStored = (areGenuine: boolean[]) => void;
-
-export const recordGroup = (
-  database: Database,
-  now: Clock,
-  group: Arrival[],
-  onStored: OnStored,
-) =>
+/** Resolves at the commit, with whether each arrival had its tag's secret. */
+export const recordGroup = (database: Database, now: Clock, group: Arrival[]) =>
   database.transact(async transaction => {
     const tagKeys = group.map(({ tagKey }) => tagKey);
     const ledger = await Ledger.open(transaction, tagKeys, now);
@@ -53,6 +46,5 @@ export const recordGroup = (
       },
     );
     await ledger.save();
-    // Before the pushes, so that the tags' next reports gather while those go out.
-    transaction.afterCommit(() => onStored(areGenuine));
+    return areGenuine;
   });

@@ -5,7 +5,7 @@ import type { Bulletin } from '../alerts/stream/bulletin';
 import type { Switchboard } from '../alerts/stream/switchboard';
 import type { Context } from '../core/context';
 import { databaseFile } from '../core/database/sqlite';
-import type { Arrival, OnStored } from './recording';
+import type { Arrival } from './recording';
 
 export interface ThreadOptions {
   /** The build of recordingMain.ts. */
@@ -59,7 +59,7 @@ export class RecordingThread {
   }
 
   /** Resolves at the commit. Answers and pushes follow a turn later, so that the next group can start first. */
-  async record(group: Arrival[], onStored: OnStored) {
+  async record(group: Arrival[], onStored: (areGenuine: boolean[]) => void) {
     const { database, now } = this.context;
     const worker = this.worker!;
     // Holding this thread's connection keeps its writes from blocking on the other's.

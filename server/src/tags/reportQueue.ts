@@ -6,7 +6,7 @@ import { RateLimit } from '../core/rateLimit';
 import { Refusal } from '../core/refusal';
 import { hashSecret } from '../core/secrets';
 import type { OfflineWatch } from './offlineWatch';
-import { recordGroup, type Arrival, type OnStored } from './recording';
+import { recordGroup, type Arrival } from './recording';
 import type { RecordingThread } from './recordingThread';
 import { keyOfTypedId } from './tagRows';
 
@@ -119,7 +119,7 @@ export class ReportQueue {
   private async commit(group: Waiting[], thread: RecordingThread | null) {
     const { database, now, log } = this.context;
     const arrivals = group.map(({ arrival }) => arrival);
-    const onStored: OnStored = areGenuine =>
+    const onStored = (areGenuine: boolean[]) =>
       group.forEach((waiting, index) =>
         areGenuine[index]
           ? waiting.answer(waiting.overRate)
@@ -127,7 +127,7 @@ export class ReportQueue {
       );
     try {
       await (thread?.record(arrivals, onStored) ??
-        recordGroup(database, now, arrivals, onStored));
+        recordGroup(database, now, arrivals).then(onStored));
     } catch (err) {
       if (isRefusedRow(err) && group.length > 1) {
         for (const waiting of group) {

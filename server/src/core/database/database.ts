@@ -18,8 +18,6 @@ export interface Transaction extends BulkRows {
   queries: Queries;
   /** Passes the news to the account's streams once, and only if, this commits. */
   announce(news: News): void;
-  /** Runs once, and only if, this commits, before any news goes out. */
-  afterCommit(step: () => void): void;
 }
 
 const DEADLOCK_RETRIES = 3;
@@ -63,14 +61,12 @@ export class Database {
     retries = DEADLOCK_RETRIES,
   ): Promise<Result> {
     const announced = new Map<string, News>();
-    const steps: (() => void)[] = [];
     let result: Result;
     try {
       result = await this.queries.transaction().execute(async queries => {
         const outcome = await work({
           queries,
           announce: news => announced.set(news.account.id, news),
-          afterCommit: step => steps.push(step),
           ...this.engine.bulkRows(queries),
         });
         await this.engine.peers?.tell(queries, [...announced.keys()]);
@@ -82,7 +78,6 @@ export class Database {
       }
       throw error;
     }
-    steps.forEach(step => step());
     announced.forEach(news => this.onNews(news));
     return result;
   }
