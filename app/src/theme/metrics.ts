@@ -40,3 +40,9 @@ export const textVariants = {
   badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
+
+const LARGEST_TEXT = 36;
+
+/** How far text follows the phone's setting. Any larger, and words break in the middle. */
+export const mostGrowthOf = (variant: keyof typeof textVariants) =>
+  Math.min(2, LARGEST_TEXT / textVariants[variant].fontSize);

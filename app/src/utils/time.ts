@@ -33,11 +33,14 @@ export function formatMoment(moment: Moment, today: Moment) {
     : `${formatDayInSentence(moment, today)} ${formatClock(moment)}`;
 }
 
+/** A line never ends between an amount and its unit. */
+const withUnit = (amount: number, unit: string) => `${amount}\u00a0${unit}`;
+
 /** The two largest units: "45 s", "12 min", "3 h 5 min", "2 d 4 h". */
 export function formatSpan(ms: number) {
   const seconds = Math.max(1, Math.round(ms / SECOND_MS));
   if (seconds < 60) {
-    return `${seconds} s`;
+    return withUnit(seconds, 's');
   }
   const minutes = Math.round(ms / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
@@ -53,7 +56,7 @@ export function formatSpan(ms: number) {
         ];
   return parts
     .filter(([amount]) => amount > 0)
-    .map(part => part.join(' '))
+    .map(part => withUnit(...part))
     .join(' ');
 }
 

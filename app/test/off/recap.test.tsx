@@ -15,7 +15,7 @@ const recapLines = () =>
       .getAllByText(/\w/)
       .map(text => text.props.children)
       .join(': ')
-      .replace(/\d+ s/, 'N s'),
+      .replace(/\d+\u00a0s/, 'N s'),
   );
 
 const untilRecapIs = (lines: string[]) =>

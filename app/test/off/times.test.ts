@@ -64,12 +64,12 @@ test.each([
 });
 
 test.each([
-  [0, '1 s'],
-  [59_400, '59 s'],
-  [59_600, '1 min'],
-  [HOUR_MS - 1000, '1 h'],
-  [3 * HOUR_MS + 5 * MINUTE_MS, '3 h 5 min'],
-  [52 * HOUR_MS + 10 * MINUTE_MS, '2 d 4 h'],
+  [0, '1\u00a0s'],
+  [59_400, '59\u00a0s'],
+  [59_600, '1\u00a0min'],
+  [HOUR_MS - 1000, '1\u00a0h'],
+  [3 * HOUR_MS + 5 * MINUTE_MS, '3\u00a0h 5\u00a0min'],
+  [52 * HOUR_MS + 10 * MINUTE_MS, '2\u00a0d 4\u00a0h'],
 ])('%i ms reads "%s"', (ms, text) => {
   expect(formatSpan(ms)).toBe(text);
 });

@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import { textVariants, usePalette } from '../../theme';
+import { mostGrowthOf, textVariants, usePalette } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textVariants;
@@ -17,6 +17,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={mostGrowthOf(variant)}
       {...text}
       style={[
         textVariants[variant],

@@ -6,7 +6,14 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { radius, size, space, textVariants, usePalette } from '../../theme';
+import {
+  mostGrowthOf,
+  radius,
+  size,
+  space,
+  textVariants,
+  usePalette,
+} from '../../theme';
 import { AppText } from './AppText';
 import { GlyphButton } from './GlyphButton';
 
@@ -68,6 +75,7 @@ export function FormField<Values extends FieldValues, Output>({
           {...KINDS[kind]}
           {...input}
           ref={field.ref}
+          maxFontSizeMultiplier={mostGrowthOf('cardTitle')}
           aria-label={label}
           aria-invalid={fieldState.invalid}
           value={field.value}

@@ -31,7 +31,13 @@ export function FactList({ facts }: FactListProps) {
 
 const styles = StyleSheet.create({
   list: { paddingVertical: space.xs },
-  fact: { flexDirection: 'row', gap: space.base, paddingVertical: space.md },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.base,
+    paddingVertical: space.md,
+  },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  value: { flexShrink: 1 },
 });

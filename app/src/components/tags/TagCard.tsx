@@ -40,10 +40,10 @@ export const TagCard = memo(function TagCardView({ tagId }: TagCardProps) {
             {sensor}
           </AppText>
           <View style={styles.status}>
-            <AppText variant="label" color={tone.text}>
+            <AppText variant="label" color={tone.text} style={styles.phrase}>
               {status}
             </AppText>
-            <AppText variant="secondary" muted>
+            <AppText variant="secondary" muted style={styles.phrase}>
               {change}
             </AppText>
           </View>
@@ -63,4 +63,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  phrase: { flexShrink: 1 },
 });
