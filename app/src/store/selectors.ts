@@ -27,6 +27,9 @@ export const selectUnsentEditCount = (state: HouseholdState) =>
 
 const renamed = weakMapMemoize((tag: Tag, name: string) => ({ ...tag, name }));
 
+// Hermes's localeCompare is far slower, and every event sorts the tags.
+const { compare } = new Intl.Collator(undefined, { numeric: true });
+
 /** By name. A tag that did not change stays the same object. */
 export const selectTags = createSelector(
   [(state: HouseholdState) => state.tags.items, selectQueue],
@@ -41,7 +44,7 @@ export const selectTags = createSelector(
         const name = names.get(tag.id);
         return name === undefined ? tag : renamed(tag, name);
       })
-      .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id));
+      .sort((a, b) => compare(a.name, b.name) || compare(a.id, b.id));
   },
 );
 

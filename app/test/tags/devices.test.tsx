@@ -50,6 +50,25 @@ test('each status has its colour and its words, and follows the tag', async () =
   }
 });
 
+test('tags are listed by name, in any case, with 2 before 10', async () => {
+  const account = await server.createAccount();
+  for (const name of ['Window 10', 'Back door', 'Window 2', 'attic']) {
+    await account.fitTag(name);
+  }
+  await onDevices(account);
+
+  const rows = await screen.findAllByRole('button', {
+    name: /, Closed, since/,
+  });
+
+  expect(rows.map(row => row.props.accessibilityLabel.split(',')[0])).toEqual([
+    'attic',
+    'Back door',
+    'Window 2',
+    'Window 10',
+  ]);
+});
+
 test('a sensor type reads well, also one that the app does not know', async () => {
   const labels = {
     DOOR_WINDOW_CONTACT: 'Door/window contact',
