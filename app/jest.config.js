@@ -16,6 +16,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  // The tests mostly wait on their server. By default, two cores would get one worker.
+  maxWorkers: 3,
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
